@@ -1,1 +1,6 @@
+export * from "./camera";
+export * from "./clustering";
+export * from "./colors";
+export * from "./hitTesting";
 export type * from "./types";
+export * from "./UserLocationDot";
