@@ -14,7 +14,7 @@ function followSegments(
   unvisited: Set<Segment>,
 ): Position[] {
   const coordinates: Position[] = [];
-  for (let node = startNode; ; ) {
+  for (let node = startNode; ;) {
     const segment = segmentsByNode.get(node)?.find((candidate) => unvisited.has(candidate));
     if (!segment) return coordinates;
     unvisited.delete(segment);

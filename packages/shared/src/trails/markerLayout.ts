@@ -11,8 +11,7 @@ const MARKER_SIZE_POINTS = 30;
 const REPEAT_CLEARANCE_POINTS = 100;
 
 export type PlacedMarker = { id: string; position: Position } & (
-  | { kind: "blaze"; trailIds: string[] }
-  | { kind: "poi"; poi: PointOfInterest }
+  { kind: "blaze"; trailIds: string[] } | { kind: "poi"; poi: PointOfInterest }
 );
 
 type BlazeMarker = Extract<PlacedMarker, { kind: "blaze" }>;

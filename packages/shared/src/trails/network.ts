@@ -37,9 +37,10 @@ export function buildTrailNetwork(bundle: PreserveBundle): TrailNetwork {
   const ruler = new CheapRuler(bundle.preserve.lat, "meters");
   const segments = bundle.network
     .map(({ fromNode, toNode, trailIds, geometry }): Segment => {
-      const coordinates = decode(geometry, POLYLINE_PRECISION).map(
-        ([lat, lng]): Position => [lng, lat],
-      );
+      const coordinates = decode(geometry, POLYLINE_PRECISION).map(([lat, lng]): Position => [
+        lng,
+        lat,
+      ]);
       const lengthMeters = ruler.lineDistance(coordinates);
       return { fromNode, toNode, trailIds, coordinates, lengthMeters };
     })

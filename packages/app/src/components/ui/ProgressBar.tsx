@@ -1,0 +1,33 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { createThemedStyles, radii } from "../../theme";
+
+interface ProgressBarProps {
+  /** From 0 to 1. */
+  progress: number;
+  accessibilityLabel: string;
+}
+
+export function ProgressBar({ progress, accessibilityLabel }: ProgressBarProps): ReactElement {
+  const styles = useStyles();
+  const percent = Math.round(progress * 100);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={accessibilityLabel}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.track}
+    >
+      <View style={[styles.fill, { width: `${percent}%` }]} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  track: { height: 6, borderRadius: radii.full, backgroundColor: colors.border },
+  fill: { height: "100%", borderRadius: radii.full, backgroundColor: colors.primary },
+}));

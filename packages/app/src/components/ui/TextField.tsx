@@ -1,0 +1,89 @@
+import { useState, type ReactElement, type Ref } from "react";
+import { TextInput, View, type TextInputProps } from "react-native";
+
+import { createThemedStyles, radii, sizes, spacing, typography, useTheme } from "../../theme";
+import { FieldError } from "./FieldError";
+import { Row } from "./Row";
+import { Text } from "./Text";
+
+interface TextFieldProps extends TextInputProps {
+  ref?: Ref<TextInput>;
+  label: string;
+  /** Shown opposite the label, such as "Optional" or a character count. */
+  hint?: string;
+  error?: string;
+}
+
+export function TextField({
+  label,
+  hint,
+  error,
+  style,
+  onFocus,
+  onBlur,
+  ...props
+}: TextFieldProps): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <View style={styles.field}>
+      <Row shouldWrap style={styles.labels}>
+        <Text variant="label" color="textSecondary">
+          {label}
+        </Text>
+        {hint ? (
+          <Text variant="caption" color="textMuted">
+            {hint}
+          </Text>
+        ) : null}
+      </Row>
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={colors.textMuted}
+        selectionColor={colors.primary}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[
+          styles.input,
+          props.multiline && styles.multiline,
+          isFocused && styles.focused,
+          Boolean(error) && styles.invalid,
+          style,
+        ]}
+        {...props}
+      />
+      <FieldError message={error} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  field: { gap: 6 },
+  labels: { justifyContent: "space-between" },
+  input: {
+    ...typography.input,
+    minHeight: sizes.button,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.md,
+    borderRadius: radii.button,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
+    backgroundColor: colors.surface,
+    color: colors.text,
+  },
+  multiline: { minHeight: 104, textAlignVertical: "top" },
+  focused: {
+    borderColor: colors.primary,
+    outlineColor: colors.primary,
+    outlineStyle: "solid",
+    outlineWidth: 1,
+  },
+  invalid: { borderColor: colors.danger, outlineColor: colors.danger },
+}));

@@ -1,0 +1,23 @@
+import { usePromptStore, type Confirmation } from "../stores/promptStore";
+
+/** Asks the user a question. Resolves to false when it is dismissed or replaced by another. */
+export function confirm(confirmation: Confirmation): Promise<boolean> {
+  answerConfirmation(false);
+  return new Promise((resolve) => {
+    usePromptStore.setState({ confirmation: { ...confirmation, resolve } });
+  });
+}
+
+export function answerConfirmation(isConfirmed: boolean): void {
+  usePromptStore.getState().confirmation?.resolve(isConfirmed);
+  usePromptStore.setState({ confirmation: null });
+}
+
+/** Shows a short message for a few seconds. */
+export function showToast(message: string): void {
+  usePromptStore.setState({ toast: { message } });
+}
+
+export function hideToast(): void {
+  usePromptStore.setState({ toast: null });
+}
