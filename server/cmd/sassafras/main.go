@@ -1,0 +1,34 @@
+// Command sassafras serves the app's API and publishes its maps and content.
+package main
+
+import (
+	"context"
+	"fmt"
+	"os"
+	"os/signal"
+	"syscall"
+
+	"github.com/spf13/cobra"
+)
+
+func main() {
+	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	// A second signal ends the process at once.
+	context.AfterFunc(ctx, stop)
+	if err := newRootCommand().ExecuteContext(ctx); err != nil {
+		fmt.Fprintln(os.Stderr, "Error:", err)
+		os.Exit(1)
+	}
+}
+
+func newRootCommand() *cobra.Command {
+	root := &cobra.Command{
+		Use:           "sassafras",
+		Short:         "The server and publishing tools of the Sassafras trail guide",
+		SilenceErrors: true,
+		// Usage helps after wrong arguments, which are checked earlier, and not after a failed run.
+		PersistentPreRun: func(command *cobra.Command, _ []string) { command.SilenceUsage = true },
+	}
+	root.AddCommand(newServeCommand(), newMigrateCommand(), newEventsCommand())
+	return root
+}
