@@ -11,8 +11,8 @@ import (
 	"github.com/paulmach/osm"
 )
 
-// unitsPerDegree is the precision of OpenStreetMap coordinates.
-const unitsPerDegree = 1e7
+// UnitsPerDegree is the precision of OpenStreetMap coordinates.
+const UnitsPerDegree = 1e7
 
 // Coordinate is a position in units of 1e-7 degrees, half the size of an orb.Point.
 type Coordinate struct {
@@ -22,14 +22,14 @@ type Coordinate struct {
 // NewCoordinate rounds point to OpenStreetMap's precision.
 func NewCoordinate(point orb.Point) Coordinate {
 	return Coordinate{
-		Lng: int32(math.Round(point.Lon() * unitsPerDegree)),
-		Lat: int32(math.Round(point.Lat() * unitsPerDegree)),
+		Lng: int32(math.Round(point.Lon() * UnitsPerDegree)),
+		Lat: int32(math.Round(point.Lat() * UnitsPerDegree)),
 	}
 }
 
 // Point converts c to degrees.
 func (c Coordinate) Point() orb.Point {
-	return orb.Point{float64(c.Lng) / unitsPerDegree, float64(c.Lat) / unitsPerDegree}
+	return orb.Point{float64(c.Lng) / UnitsPerDegree, float64(c.Lat) / UnitsPerDegree}
 }
 
 // NodeIndex is an index into Extract.Nodes.
