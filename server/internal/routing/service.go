@@ -70,6 +70,7 @@ func (s *Service) Load(ctx context.Context, mapPath string, parkingPoints []orb.
 	destinations := snapParkingPoints(next.graph, parkingPoints)
 	maps.DeleteFunc(next.trees, func(destination roadgraph.Position, _ *tree) bool { return !destinations[destination] })
 	s.publishNetwork(next)
+	tuneGarbageCollector()
 
 	search := next.searches.Get().(*search)
 	defer next.searches.Put(search)

@@ -28,6 +28,11 @@ var compassWords = []string{
 	"north", "northeast", "east", "southeast", "south", "southwest", "west", "northwest",
 }
 
+var streetTypesByAbbreviation = map[string]string{
+	"Ave": "Avenue", "Blvd": "Boulevard", "Ct": "Court", "Dr": "Drive", "Hwy": "Highway", "Ln": "Lane",
+	"Pkwy": "Parkway", "Rd": "Road", "St": "Street",
+}
+
 // interstatePattern matches OpenStreetMap's "I 95", which road signs write as "I-95".
 var interstatePattern = regexp.MustCompile(`\bI (\d)`)
 
@@ -55,14 +60,15 @@ func (t *roadTable) describeWay(way drivableWay) roadgraph.Road {
 	}
 	name := strings.TrimSpace(way.Tags.Find("name"))
 	road := roadgraph.Road{
-		Name:         t.internText(name),
-		BaseName:     t.internText(removeCompassAffixes(name)),
-		RouteNumbers: t.internText(formatList(way.Tags.Find("ref"), "/")),
-		ExitNumber:   t.internText(formatList(way.Tags.Find("junction:ref"), "/")),
-		Class:        class,
-		IsLink:       isLink,
-		IsRoundabout: way.rules.IsRoundabout,
-		IsFerry:      way.rules.IsFerry,
+		Name:           t.internText(name),
+		BaseName:       t.internText(getBaseName(name)),
+		RouteNumbers:   t.internText(formatList(way.Tags.Find("ref"), "/")),
+		ExitNumber:     t.internText(formatList(way.Tags.Find("junction:ref"), "/")),
+		Class:          class,
+		IsLink:         isLink,
+		IsRoundabout:   way.rules.IsRoundabout,
+		IsParkingAisle: way.Tags.Find("service") == "parking_aisle",
+		IsFerry:        way.rules.IsFerry,
 	}
 	for direction, travel := range way.rules.Travel {
 		road.MetersPerSecond[direction] = float32(travel.SpeedKph / carprofile.KphPerMeterPerSecond)
@@ -115,9 +121,9 @@ func formatList(value, separator string) string {
 	return strings.Join(items, separator)
 }
 
-// removeCompassAffixes turns "North Main Street" into "Main Street". It keeps two words, because
+// getBaseName turns "North Main St" into "Main Street". It keeps two words, because
 // "North Street" and "South Street" are different streets.
-func removeCompassAffixes(name string) string {
+func getBaseName(name string) string {
 	isCompassWord := func(word string) bool {
 		return slices.Contains(compassWords, strings.ToLower(strings.TrimSuffix(word, ".")))
 	}
@@ -127,6 +133,9 @@ func removeCompassAffixes(name string) string {
 	}
 	if len(words) > 2 && isCompassWord(words[len(words)-1]) {
 		words = words[:len(words)-1]
+	}
+	if last := len(words) - 1; last > 0 {
+		words[last] = cmp.Or(streetTypesByAbbreviation[strings.TrimSuffix(words[last], ".")], words[last])
 	}
 	return strings.Join(words, " ")
 }

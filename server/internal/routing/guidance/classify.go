@@ -65,30 +65,13 @@ func (d *drive) getBranches(index int) []branch {
 	return d.branchBuffer
 }
 
-// followRoundabout extends m to the edge on which the path leaves the roundabout.
-func (d *drive) followRoundabout(m maneuver) maneuver {
-	m.kind = kindRoundabout
-	passedExitCount := 0
-	for index := m.start + 1; index < len(d.edges); index++ {
-		m.end = index
-		if !d.getRoad(index).IsRoundabout {
-			m.exitOrdinal = passedExitCount + 1
-			break
-		}
-		if slices.ContainsFunc(d.getBranches(index), func(b branch) bool { return !b.road.IsRoundabout }) {
-			passedExitCount++
-		}
-	}
-	return m
-}
-
 // classifyJunction decides between a turn, a fork, and following the road.
 func (d *drive) classifyJunction(m maneuver) maneuver {
 	from, taken := d.getRoad(m.start-1), branch{d.getRoad(m.start), m.degrees}
 	branches := d.getBranches(m.start)
 	rival, hasRival := d.findRival(from, taken, branches)
 	switch {
-	case hasRival && max(math.Abs(taken.degrees), math.Abs(rival.degrees)) <= forkDegrees:
+	case hasRival && isFork(taken, rival):
 		m.kind, m.isLeft = kindFork, taken.degrees < rival.degrees
 	case hasRival || d.isTurnWithoutChoice(m, len(branches)):
 		m.kind = kindTurn
@@ -97,6 +80,12 @@ func (d *drive) classifyJunction(m maneuver) maneuver {
 		m.kind = kindNewName
 	}
 	return m
+}
+
+// isFork reports whether both branches lead ahead. A visible turn onto a side road is not a fork.
+func isFork(taken, rival branch) bool {
+	isSideRoadTurn := math.Abs(taken.degrees) > straightDegrees && isMoreImportant(rival.road, taken.road)
+	return isAhead(taken) && isAhead(rival) && !isSideRoadTurn
 }
 
 // findRival returns the straightest branch that the driver might follow by mistake.

@@ -47,20 +47,33 @@ func (d *drive) formatRoad(road *roadgraph.Road) string {
 // formatTarget returns the words that name where m leads, with a leading space, or "".
 func (d *drive) formatTarget(m maneuver) string {
 	from, to := d.getRoad(m.start-1), d.getRoad(m.end)
-	if to.IsLink {
-		return d.formatLinkTarget(m.end)
+	if !from.IsLink && !to.IsLink && d.isSameRoad(from, to) && !d.hasNewName(from, to) {
+		return " to stay on " + d.formatRoad(to) + d.formatSign(to)
 	}
-	if d.isSameRoad(from, to) && !from.IsLink && !d.hasNewName(from, to) {
-		return addPrefix(" to stay on ", d.formatRoad(to))
+	if to.IsParkingAisle && !from.IsParkingAisle && !isNamed(to) {
+		return " into the parking lot"
 	}
-	return addPrefix(" onto ", d.formatRoad(to))
+	return d.formatEntry(m.end)
+}
+
+// formatEntry returns the words for entering the edge at index, with a leading space, or "".
+func (d *drive) formatEntry(index int) string {
+	road := d.getRoad(index)
+	if road.IsLink {
+		return d.formatLinkTarget(index)
+	}
+	return addPrefix(" onto ", d.formatRoad(road)) + d.formatSign(road)
+}
+
+func (d *drive) formatSign(road *roadgraph.Road) string {
+	return addPrefix(" toward ", d.graph.GetText(road.Sign))
 }
 
 // formatLinkTarget returns " toward" and the sign of the link at index. Without a sign, it names the
 // road that the link leads to.
 func (d *drive) formatLinkTarget(index int) string {
-	if sign := d.graph.GetText(d.getRoad(index).Sign); sign != "" {
-		return " toward " + sign
+	if sign := d.formatSign(d.getRoad(index)); sign != "" {
+		return sign
 	}
 	if end := d.findLinkEnd(index); end < len(d.edges) {
 		return addPrefix(" toward ", d.formatRoad(d.getRoad(end)))

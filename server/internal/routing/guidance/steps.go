@@ -21,6 +21,8 @@ const (
 	kindExit
 	kindMerge
 	kindRoundabout
+	kindRoundaboutExit
+	kindSmallRoundabout
 	kindFerry
 )
 
@@ -91,10 +93,14 @@ func newDrive(graph *roadgraph.Graph, path *roadgraph.Path) *drive {
 func (d *drive) findManeuvers() []maneuver {
 	var maneuvers []maneuver
 	for index := 1; index < len(d.edges); index++ {
-		if m := d.classifyTransition(index); m.kind != kindNone {
+		m := d.classifyTransition(index)
+		if m.kind != kindNone {
 			maneuvers = append(maneuvers, m)
-			index = m.end
 		}
+		if m.kind == kindRoundabout && m.exitOrdinal > 0 {
+			maneuvers = append(maneuvers, maneuver{kind: kindRoundaboutExit, start: m.end, end: m.end})
+		}
+		index = m.end
 	}
 	return maneuvers
 }

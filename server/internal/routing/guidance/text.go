@@ -3,7 +3,6 @@ package guidance
 import (
 	"math"
 	"slices"
-	"strconv"
 
 	"sassafras/internal/contract"
 	"sassafras/internal/osmdata"
@@ -66,6 +65,10 @@ func (d *drive) describeManeuver(m maneuver) (contract.Maneuver, string) {
 		return contract.ManeuverMerge, "Merge" + d.formatMergeSide(m) + addPrefix(" onto ", d.formatRoad(road))
 	case kindRoundabout:
 		return contract.ManeuverRoundabout, d.describeRoundabout(m)
+	case kindRoundaboutExit:
+		return contract.ManeuverSlightRight, "Exit the roundabout" + d.formatEntry(m.end)
+	case kindSmallRoundabout:
+		return contract.ManeuverRoundabout, d.describeSmallRoundabout(m)
 	case kindFerry:
 		return contract.ManeuverFerry, "Take the ferry" + addPrefix(": ", d.formatRoad(road))
 	}
@@ -106,21 +109,6 @@ func (d *drive) describeRamp(m maneuver) (contract.Maneuver, string) {
 	return maneuverType, "Take the ramp on the " + formatSide(m.isLeft) + d.formatTarget(m)
 }
 
-func (d *drive) describeRoundabout(m maneuver) string {
-	if m.exitOrdinal == 0 {
-		return "Enter the roundabout"
-	}
-	exitText := "the " + formatOrdinal(m.exitOrdinal) + " exit" + d.formatTarget(m)
-	circle := d.getRoad(m.start)
-	switch {
-	case d.getRoad(m.start - 1).IsRoundabout:
-		return "Take " + exitText
-	case circle.Name != roadgraph.NoText && !d.isSameRoad(circle, d.getRoad(m.start-1)) && !d.isSameRoad(circle, d.getRoad(m.end)):
-		return "At " + d.graph.GetText(circle.Name) + ", take " + exitText
-	}
-	return "At the roundabout, take " + exitText
-}
-
 // formatMergeSide returns the side on which the traffic that m joins is, with a leading space, or "".
 func (d *drive) formatMergeSide(m maneuver) string {
 	from, to := d.edges[m.start-1], d.edges[m.start]
@@ -146,12 +134,4 @@ func selectSide[Value any](isLeft bool, left, right Value) Value {
 
 func formatSide(isLeft bool) string {
 	return selectSide(isLeft, "left", "right")
-}
-
-func formatOrdinal(number int) string {
-	suffix := "th"
-	if lastDigit := number % 10; lastDigit >= 1 && lastDigit <= 3 && number%100/10 != 1 {
-		suffix = []string{"st", "nd", "rd"}[lastDigit-1]
-	}
-	return strconv.Itoa(number) + suffix
 }

@@ -25,17 +25,18 @@ type Road struct {
 	// MetersPerSecond is indexed by direction.
 	MetersPerSecond [2]float32
 	Name            TextID
-	// BaseName is Name without a compass prefix or suffix, for comparing names.
+	// BaseName is Name without compass affixes or abbreviations, for comparing names.
 	BaseName TextID
 	// RouteNumbers is a list such as "US 13/DE 1".
 	RouteNumbers TextID
 	// Sign is the text on the sign that leads onto a one-way road.
-	Sign         TextID
-	ExitNumber   TextID
-	Class        Class
-	IsLink       bool
-	IsRoundabout bool
-	IsFerry      bool
+	Sign           TextID
+	ExitNumber     TextID
+	Class          Class
+	IsLink         bool
+	IsRoundabout   bool
+	IsParkingAisle bool
+	IsFerry        bool
 }
 
 // GetRoad returns the attributes of edge.
