@@ -2,6 +2,7 @@ import { booleanPointInPolygon } from "@turf/boolean-point-in-polygon";
 import CheapRuler from "cheap-ruler";
 
 import type { Boundary, Position, Preserve } from "../api";
+import { getPolygons } from "../geo/bounds";
 import { type Line, LineIndex } from "./lineIndex";
 
 /** Beyond this distance from the boundary, the position is labeled "Outside preserve". */
@@ -10,11 +11,6 @@ export const OUTSIDE_PRESERVE_METERS = 2000;
 export interface BoundaryIndex {
   boundary: Boundary;
   rings: LineIndex<Line>;
-}
-
-/** Each polygon as its outer ring followed by its holes. */
-export function getPolygons(boundary: Boundary): Position[][][] {
-  return boundary.type === "Polygon" ? [boundary.coordinates] : boundary.coordinates;
 }
 
 export function buildBoundaryIndex({ boundary, lat }: Preserve): BoundaryIndex {

@@ -1,4 +1,4 @@
-import { getStepMeters } from "./position";
+import { getDistanceMeters } from "../geo/distance";
 
 /** A fix with a larger accuracy radius draws no dot. */
 export const MAX_ACCURACY_METERS = 100;
@@ -51,7 +51,7 @@ function isOutlier({ lastAccepted, outlierCount }: FixFilterState, fix: Fix): bo
   const elapsedSeconds = (fix.timestamp - lastAccepted.timestamp) / 1000;
   const maxMeters =
     MAX_SPEED_METERS_PER_SECOND * elapsedSeconds + lastAccepted.accuracyMeters + fix.accuracyMeters;
-  return getStepMeters(lastAccepted, fix) > maxMeters;
+  return getDistanceMeters(lastAccepted, fix) > maxMeters;
 }
 
 /** Classifies fix, which arrived at receivedAt on the device clock. */

@@ -1,23 +1,8 @@
-import CheapRuler from "cheap-ruler";
-
 import type { Position } from "../api";
+import type { LatLng } from "../geo/distance";
 
-interface Coordinates {
-  lat: number;
-  lng: number;
-}
-
-export function toPosition({ lat, lng }: Coordinates): Position {
+export function toPosition({ lat, lng }: LatLng): Position {
   return [lng, lat];
-}
-
-export function toLatLng([lng, lat]: Position): Coordinates {
-  return { lat, lng };
-}
-
-/** A planar approximation, within 0.1% over the extent of a preserve. */
-export function getStepMeters(from: Coordinates, to: Coordinates): number {
-  return new CheapRuler(from.lat, "meters").distance(toPosition(from), toPosition(to));
 }
 
 const COMPASS_POINTS = [

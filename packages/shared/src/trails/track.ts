@@ -1,5 +1,5 @@
+import { getDistanceMeters } from "../geo/distance";
 import type { Fix } from "./fixFilter";
-import { getStepMeters } from "./position";
 
 const MAX_RECORDED_ACCURACY_METERS = 50;
 const MIN_STEP_METERS = 6;
@@ -44,7 +44,7 @@ export function restoreTrackRecorder(points: readonly TrackPoint[]): TrackRecord
 
 function isGap(estimate: Fix, fix: Fix, wasInterrupted: boolean): boolean {
   const elapsedMs = fix.timestamp - estimate.timestamp;
-  const movedMeters = getStepMeters(estimate, fix);
+  const movedMeters = getDistanceMeters(estimate, fix);
   if (wasInterrupted) return elapsedMs > GAP_MS || movedMeters > INTERRUPTION_GAP_METERS;
   if (elapsedMs > UNCONDITIONAL_GAP_MS) return true;
   return elapsedMs > GAP_MS && movedMeters > SIGNAL_LOSS_GAP_METERS;
@@ -74,7 +74,7 @@ export function recordFix(
   const startsSection = !previous || !lastPoint || isGap(previous, fix, wasInterrupted);
   const estimate = startsSection ? fix : smoothFix(previous, fix);
   const minStepMeters = Math.max(MIN_STEP_METERS, STEP_ACCURACY_FACTOR * fix.accuracyMeters);
-  if (!startsSection && getStepMeters(lastPoint, estimate) < minStepMeters) {
+  if (!startsSection && getDistanceMeters(lastPoint, estimate) < minStepMeters) {
     return { state: { estimate, lastPoint, wasInterrupted: false } };
   }
 
@@ -97,6 +97,6 @@ export function splitIntoSections(points: readonly TrackPoint[]): TrackPoint[][]
 export function getTrackMeters(points: readonly TrackPoint[]): number {
   return points.reduce((totalMeters, point, index) => {
     const previous = points[index - 1];
-    return totalMeters + (previous && !point.startsSection ? getStepMeters(previous, point) : 0);
+    return totalMeters + (previous && !point.startsSection ? getDistanceMeters(previous, point) : 0);
   }, 0);
 }

@@ -19,14 +19,17 @@ export interface TrackedPosition {
 export interface TrackingState {
   filter: FixFilterState;
   offTrail: OffTrailState;
-  /** Undefined before the first accepted fix, and while fixes are too inaccurate to show. */
+  /** The last accepted fix. */
   position: TrackedPosition | undefined;
+  /** True while fixes are too inaccurate to show, which hides position. */
+  isInaccurate: boolean;
 }
 
 export const INITIAL_TRACKING_STATE: TrackingState = {
   filter: INITIAL_FIX_FILTER_STATE,
   offTrail: INITIAL_OFF_TRAIL_STATE,
   position: undefined,
+  isInaccurate: false,
 };
 
 /** Applies one raw fix. position keeps its identity when the fix is ignored. */
@@ -37,13 +40,13 @@ export function updateTracking(
   receivedAt: number,
 ): TrackingState {
   const { verdict, state: filter } = filterFix(state.filter, fix, receivedAt);
-  if (verdict === "inaccurate") return { ...state, filter, position: undefined };
+  if (verdict === "inaccurate") return { ...state, filter, isInaccurate: true };
   if (verdict !== "accepted") return { ...state, filter };
 
   const point = toPosition(fix);
   const metersOutside = getMetersOutside(model.boundary, point);
   const position = { fix, receivedAt, metersOutside };
-  if (model.network.segments.length === 0) return { ...state, filter, position };
+  if (model.network.segments.length === 0) return { ...state, filter, position, isInaccurate: false };
 
   const offTrail = updateOffTrailState(state.offTrail, {
     fix,
@@ -52,5 +55,5 @@ export function updateTracking(
       model.network.index.findNearest(point, TRAIL_SEARCH_METERS)?.distanceMeters ?? Infinity,
     metersToParking: findNearestLot(model.lots, fix)?.distanceMeters ?? Infinity,
   });
-  return { filter, offTrail, position };
+  return { filter, offTrail, position, isInaccurate: false };
 }

@@ -11,11 +11,16 @@ export interface TrailModel {
   lots: PointOfInterest[];
 }
 
-export function buildTrailModel(bundle: PreserveBundle): TrailModel {
-  return {
+const modelsByBundle = new WeakMap<PreserveBundle, TrailModel>();
+
+/** Builds the model once for each bundle object. */
+export function getTrailModel(bundle: PreserveBundle): TrailModel {
+  const model = modelsByBundle.get(bundle) ?? {
     bundle,
     network: buildTrailNetwork(bundle),
     boundary: buildBoundaryIndex(bundle.preserve),
     lots: getParkingLots(bundle),
   };
+  modelsByBundle.set(bundle, model);
+  return model;
 }

@@ -1,8 +1,8 @@
 import type CheapRuler from "cheap-ruler";
 
 import type { Position } from "../../api";
+import { toLatLng } from "../../geo/bounds";
 import type { Fix } from "../fixFilter";
-import { toLatLng } from "../position";
 
 const WALKING_METERS_PER_SECOND = 1.3;
 

@@ -2,8 +2,8 @@ import { encode } from "@googlemaps/polyline-codec";
 import CheapRuler from "cheap-ruler";
 
 import type { Notice, PointOfInterest, Position, PreserveBundle, Trail } from "../../api";
+import { toLatLng } from "../../geo/bounds";
 import type { Fix } from "../fixFilter";
-import { toLatLng } from "../position";
 
 /** Meters east and north of the main lot. */
 export type Offset = [east: number, north: number];
