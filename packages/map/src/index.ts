@@ -1,4 +1,5 @@
 export * from "./camera";
+export * from "./cameraController";
 export * from "./clustering";
 export * from "./colors";
 export * from "./hitTesting";

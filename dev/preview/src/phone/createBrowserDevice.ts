@@ -1,0 +1,65 @@
+import { createStandIns, type StandIns } from "@sassafras/stand-ins/createStandIns";
+import {
+  DEFAULT_DEVICE_SETTINGS,
+  type DeviceSettings,
+  type DeviceStore,
+} from "@sassafras/stand-ins/deviceState";
+import { createImagePickerStandIn } from "@sassafras/stand-ins/images";
+
+import { getApiBaseUrl } from "../addresses";
+import { DEVICE_SETTINGS_KEY } from "../bridge";
+import { createBrowserMap } from "../map/createBrowserMap";
+import { BrowserDatePicker } from "./BrowserDatePicker";
+import { canvasImageProcessor, chooseImageFiles } from "./browserImages";
+import { createBrowserEntryStore, openBrowserFileStore } from "./browserStores";
+import { enforceOfflineMode } from "./offlineMode";
+
+/** West Chester, Pennsylvania, near several of the sample's preserves. */
+const FIRST_RUN_SETTINGS: Partial<DeviceSettings> = { position: { lat: 39.9607, lng: -75.6055 } };
+
+function loadSettings(): Partial<DeviceSettings> {
+  const json = localStorage.getItem(DEVICE_SETTINGS_KEY);
+  return json ? JSON.parse(json) : FIRST_RUN_SETTINGS;
+}
+
+function persistSettings(device: DeviceStore): void {
+  device.subscribe((state) => {
+    const settings = Object.entries(state).filter(([name]) => name in DEFAULT_DEVICE_SETTINGS);
+    localStorage.setItem(DEVICE_SETTINGS_KEY, JSON.stringify(Object.fromEntries(settings)));
+  });
+}
+
+/** react-native-web derives AppState from the document's visibility. */
+function setForeground(isForeground: boolean): void {
+  if (isForeground) {
+    Reflect.deleteProperty(document, "visibilityState");
+  } else {
+    Object.defineProperty(document, "visibilityState", { value: "hidden", configurable: true });
+  }
+  document.dispatchEvent(new Event("visibilitychange"));
+}
+
+/** Creates the stand-ins that use the browser, and exposes their controls as previewBridge. */
+export async function createBrowserDevice(): Promise<StandIns> {
+  const files = await openBrowserFileStore();
+  const { adapters, controls } = createStandIns(loadSettings(), {
+    files,
+    keyValueEntries: createBrowserEntryStore("storage"),
+    secureEntries: createBrowserEntryStore("secure"),
+  });
+  const map = createBrowserMap({ files, onSecondaryPress: controls.moveTo });
+  persistSettings(controls.store);
+  await enforceOfflineMode(controls.store, getApiBaseUrl());
+  window.previewBridge = { controls, getMap: map.getMap, setForeground };
+
+  return {
+    controls,
+    adapters: {
+      ...adapters,
+      mapView: map.MapView,
+      imagePicker: createImagePickerStandIn(controls.store, chooseImageFiles),
+      imageProcessor: canvasImageProcessor,
+      datePicker: BrowserDatePicker,
+    },
+  };
+}
