@@ -5,6 +5,7 @@ import (
 	"regexp"
 	"slices"
 	"strings"
+	"unicode"
 
 	"github.com/paulmach/osm"
 
@@ -62,7 +63,7 @@ func (t *roadTable) describeWay(way drivableWay) roadgraph.Road {
 	road := roadgraph.Road{
 		Name:           t.internText(name),
 		BaseName:       t.internText(getBaseName(name)),
-		RouteNumbers:   t.internText(formatList(way.Tags.Find("ref"), "/")),
+		RouteNumbers:   t.internText(formatRouteNumbers(way.Tags.Find("ref"))),
 		ExitNumber:     t.internText(formatList(way.Tags.Find("junction:ref"), "/")),
 		Class:          class,
 		IsLink:         isLink,
@@ -119,6 +120,21 @@ func formatList(value, separator string) string {
 		}
 	}
 	return strings.Join(items, separator)
+}
+
+// formatRouteNumbers names a bare number as a route. It leaves out a number in parentheses, which
+// is how mappers mark one that is not signed.
+func formatRouteNumbers(ref string) string {
+	numbers := strings.Split(ref, ";")
+	for index, number := range numbers {
+		number = strings.TrimSpace(number)
+		if strings.HasPrefix(number, "(") {
+			numbers[index] = ""
+		} else if strings.IndexFunc(number, unicode.IsDigit) == 0 {
+			numbers[index] = "Route " + number
+		}
+	}
+	return formatList(strings.Join(numbers, ";"), "/")
 }
 
 // getBaseName turns "North Main St" into "Main Street". It keeps two words, because

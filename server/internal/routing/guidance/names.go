@@ -47,8 +47,11 @@ func (d *drive) formatRoad(road *roadgraph.Road) string {
 // formatTarget returns the words that name where m leads, with a leading space, or "".
 func (d *drive) formatTarget(m maneuver) string {
 	from, to := d.getRoad(m.start-1), d.getRoad(m.end)
+	if m.kind == kindFork && to.Sign != roadgraph.NoText {
+		return d.formatSign(to)
+	}
 	if !from.IsLink && !to.IsLink && d.isSameRoad(from, to) && !d.hasNewName(from, to) {
-		return " to stay on " + d.formatRoad(to) + d.formatSign(to)
+		return " to stay on " + d.formatRoad(to)
 	}
 	if to.IsParkingAisle && !from.IsParkingAisle && !isNamed(to) {
 		return " into the parking lot"
@@ -62,7 +65,7 @@ func (d *drive) formatEntry(index int) string {
 	if road.IsLink {
 		return d.formatLinkTarget(index)
 	}
-	return addPrefix(" onto ", d.formatRoad(road)) + d.formatSign(road)
+	return addPrefix(" onto ", d.formatRoad(road))
 }
 
 func (d *drive) formatSign(road *roadgraph.Road) string {
