@@ -1,0 +1,27 @@
+import { fixedColors } from "./colors";
+
+/** Overlays on the trail map. Both themes use the same tiles, so these do not depend on the theme. */
+export const trailMapColors = {
+  edge: "#475569",
+  casing: fixedColors.white,
+  closed: "#6b7280",
+  path: "#8a734a",
+  boundary: "#3f8f5f",
+  /** The preserve's area, on a plain ground. */
+  preserveFill: "#dce9c9",
+  route: fixedColors.ink,
+  track: "#a21caf",
+  poi: fixedColors.slate,
+  activePoi: fixedColors.green,
+} as const;
+
+const FADE_RATIO = 0.55;
+
+/** Mixes a #rrggbb color with white. Translucency would darken wherever two lines meet. */
+export function fadeColor(colorHex: string): string {
+  const channels = [1, 3, 5].map((index) => {
+    const channel = Number.parseInt(colorHex.slice(index, index + 2), 16);
+    return Math.round(channel + (255 - channel) * FADE_RATIO).toString(16);
+  });
+  return `#${channels.join("")}`;
+}
