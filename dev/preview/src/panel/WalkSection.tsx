@@ -8,8 +8,8 @@ import type { Phone } from "./usePhone";
 import { usePolledJson } from "./usePolledJson";
 
 const FEED_POLL_INTERVAL_MS = 30_000;
-const FIX_INTERVAL_MS = 1000;
-const METERS_PER_FIX = { walk: 1.4, run: 4, fast: 10 };
+const STEP_INTERVAL_MS = 1000;
+const METERS_PER_STEP = { walk: 1.4, run: 4, fast: 10 };
 const OFF_TRAIL_METERS = 80;
 const SIDE_STEP_METERS = 5;
 
@@ -20,7 +20,7 @@ interface WalkSectionProps {
 
 export function WalkSection({ phone, onOpenPath }: WalkSectionProps): ReactElement {
   const [selection, setSelection] = useState({ preserveId: "", trailId: "" });
-  const [speed, setSpeed] = useState<keyof typeof METERS_PER_FIX>("run");
+  const [speed, setSpeed] = useState<keyof typeof METERS_PER_STEP>("run");
   const [isWalking, setIsWalking] = useState(false);
   const [isOffTrail, setIsOffTrail] = useState(false);
   const progressRef = useRef({ distanceMeters: 0, offsetMeters: 0 });
@@ -43,20 +43,17 @@ export function WalkSection({ phone, onOpenPath }: WalkSectionProps): ReactEleme
           offsetMeters: Math.min(OFF_TRAIL_METERS, offsetMeters + SIDE_STEP_METERS),
         }
       : {
-          distanceMeters: distanceMeters + (offsetMeters > 0 ? 0 : METERS_PER_FIX[speed]),
+          distanceMeters: distanceMeters + (offsetMeters > 0 ? 0 : METERS_PER_STEP[speed]),
           offsetMeters: Math.max(0, offsetMeters - SIDE_STEP_METERS),
         };
   }
 
-  // A receiver also reports fixes while the user stands still.
-  const reportFix = useEffectEvent(() => {
-    if (isWalking) takeStep();
-    else if (phone.state.position) phone.controls.moveTo(phone.state.position);
-  });
+  const handleStepTimer = useEffectEvent(takeStep);
   useEffect(() => {
-    const timer = setInterval(reportFix, FIX_INTERVAL_MS);
+    if (!isWalking) return;
+    const timer = setInterval(handleStepTimer, STEP_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, []);
+  }, [isWalking]);
 
   function selectTrail(nextSelection: typeof selection): void {
     setSelection(nextSelection);

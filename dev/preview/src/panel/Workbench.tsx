@@ -1,5 +1,7 @@
 import "./workbench.css";
 
+import { fontAssets } from "@sassafras/app/src/theme/fonts";
+import { useFonts } from "expo-font";
 import { clear as clearFiles } from "idb-keyval";
 import { type ReactElement, useState } from "react";
 import { useWindowDimensions } from "react-native";
@@ -21,6 +23,7 @@ export function Workbench(): ReactElement {
   const [colorScheme, setColorScheme] = useState<"light" | "dark">("light");
   const [screenSize, setScreenSize] = useState<keyof typeof SCREEN_SIZES>("large");
   const phone = usePhone(frame);
+  useFonts(fontAssets);
   const { width, height } = SCREEN_SIZES[screenSize];
   const scale = Math.min(1, useWindowDimensions().height / (height + VERTICAL_MARGIN));
 

@@ -1,4 +1,8 @@
-import { createStandIns, type StandIns } from "@sassafras/stand-ins/createStandIns";
+import {
+  createStandIns,
+  type DeviceControls,
+  type StandIns,
+} from "@sassafras/stand-ins/createStandIns";
 import {
   DEFAULT_DEVICE_SETTINGS,
   type DeviceSettings,
@@ -17,6 +21,8 @@ import { enforceOfflineMode } from "./offlineMode";
 /** West Chester, Pennsylvania, near several of the sample's preserves. */
 const FIRST_RUN_SETTINGS: Partial<DeviceSettings> = { position: { lat: 39.9607, lng: -75.6055 } };
 
+const FIX_INTERVAL_MS = 1000;
+
 function loadSettings(): Partial<DeviceSettings> {
   const json = localStorage.getItem(DEVICE_SETTINGS_KEY);
   return json ? JSON.parse(json) : FIRST_RUN_SETTINGS;
@@ -27,6 +33,14 @@ function persistSettings(device: DeviceStore): void {
     const settings = Object.entries(state).filter(([name]) => name in DEFAULT_DEVICE_SETTINGS);
     localStorage.setItem(DEVICE_SETTINGS_KEY, JSON.stringify(Object.fromEntries(settings)));
   });
+}
+
+/** A receiver also reports fixes while the user stands still. */
+function repeatFixes({ getState, moveTo }: DeviceControls): void {
+  setInterval(() => {
+    const { position } = getState();
+    if (position) moveTo(position);
+  }, FIX_INTERVAL_MS);
 }
 
 /** react-native-web derives AppState from the document's visibility. */
@@ -49,6 +63,7 @@ export async function createBrowserDevice(): Promise<StandIns> {
   });
   const map = createBrowserMap({ files, onSecondaryPress: controls.moveTo });
   persistSettings(controls.store);
+  repeatFixes(controls);
   await enforceOfflineMode(controls.store, getApiBaseUrl());
   window.previewBridge = { controls, getMap: map.getMap, setForeground };
 
