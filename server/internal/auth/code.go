@@ -148,7 +148,8 @@ func normalizeEmail(email string) (string, error) {
 	if err != nil || address.Address != email {
 		return "", ErrInvalidEmail
 	}
-	if _, domain, _ := strings.Cut(email, "@"); !strings.Contains(domain, ".") {
+	// An address literal would let a caller direct the mail server at any host.
+	if _, domain, _ := strings.Cut(email, "@"); !strings.Contains(domain, ".") || strings.HasPrefix(domain, "[") {
 		return "", ErrInvalidEmail
 	}
 	return email, nil

@@ -1,5 +1,6 @@
-// Package servicetest gives each test its own PostgreSQL database and Redis namespace, on services
-// that concurrent test runs may share. DATABASE_URL and REDIS_URL override the default local ports.
+// Package servicetest is the support code of tests. It gives each test its own PostgreSQL database,
+// Redis namespace and SMTP server, so concurrent runs may share the services. DATABASE_URL and
+// REDIS_URL override the default local ports.
 package servicetest
 
 import (
