@@ -10,9 +10,11 @@ import (
 	"math"
 	"os"
 	"path/filepath"
+	"slices"
 	"sync"
 
 	"github.com/paulmach/orb"
+	"github.com/paulmach/orb/geo"
 	"github.com/paulmach/orb/maptile"
 
 	"sassafras/internal/datadir"
@@ -70,14 +72,27 @@ func (m *Map) ID() string {
 // It renders nothing for a preserve outside the extract. It calls write serially, and the same
 // map and boundary give the same bytes in the same order.
 func (m *Map) RenderPreserveTiles(ctx context.Context, boundary orb.MultiPolygon, write func(maptile.Tile, []byte) error) error {
-	if len(boundary) == 0 || !boundary.Bound().Intersects(m.manifest.Bound) {
-		return nil
+	if isCovered, err := m.coversArea(boundary.Bound()); err != nil || !isCovered {
+		return err
 	}
 	var preserveTiles []maptile.Tile
 	for zoom := minPreserveZoom; zoom <= maxPreserveZoom; zoom++ {
 		preserveTiles = append(preserveTiles, tiles.ListTilesNear(boundary, preserveBufferMeters, zoom)...)
 	}
 	return m.RenderTiles(ctx, preserveTiles, true, write)
+}
+
+// coversArea reports whether the extract has data in or near bound. The extract's own bound cannot
+// tell: a state does not fill its box, and a long river or border may extend the box far outside it.
+func (m *Map) coversArea(bound orb.Bound) (bool, error) {
+	if bound.IsEmpty() {
+		return false, nil
+	}
+	searchBound := mapfeatures.ProjectBound(geo.BoundPad(bound, preserveBufferMeters))
+	features, err := mapfeatures.ReadFile(filepath.Join(m.path, featuresFileName), func(class mapfeatures.Class, featureBound orb.Bound) bool {
+		return class != mapfeatures.ClassSea && class != mapfeatures.ClassStateBorder && featureBound.Intersects(searchBound)
+	})
+	return slices.ContainsFunc(features, func(feature mapfeatures.Feature) bool { return feature.Intersects(searchBound) }), err
 }
 
 // RenderTiles renders any tiles of the map, with hillshade and contours if hasTerrain is set

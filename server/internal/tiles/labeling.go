@@ -59,7 +59,7 @@ var labelRules = []labelRule{
 	{mapfeatures.ClassServiceRoad, 17, roadStyle, addRoadName},
 }
 
-func layOutLabels(features []pixelFeature, coverage *coverage) ([]*labels.Label, error) {
+func layOutLabels(features []pixelFeature, elevation ElevationSource, coverage *coverage) ([]*labels.Label, error) {
 	layout, err := labels.NewLayout(coverage.containsBox)
 	if err != nil {
 		return nil, err
@@ -82,6 +82,9 @@ func layOutLabels(features []pixelFeature, coverage *coverage) ([]*labels.Label,
 			rule.addLabel(layout, candidate.pixelFeature, rule.style)
 		}
 	}
+	if err := addContourLabels(layout, elevation, coverage); err != nil {
+		return nil, err
+	}
 	return layout.GetLabels(), nil
 }
 
@@ -98,14 +101,7 @@ func addPointName(layout *labels.Layout, feature pixelFeature, style *labels.Sty
 // addAreaName labels an area at the centroid of its first ring, if that lies within the area.
 func addAreaName(layout *labels.Layout, feature pixelFeature, style *labels.Style) {
 	centroid, area := planar.CentroidArea(orb.Ring(feature.pixelParts[0]))
-	if math.Abs(area) < minLabeledArea {
-		return
-	}
-	isInside := false
-	for _, ring := range feature.pixelParts {
-		isInside = isInside != planar.RingContains(orb.Ring(ring), centroid)
-	}
-	if isInside {
+	if math.Abs(area) >= minLabeledArea && mapfeatures.ContainsPoint(feature.pixelParts, centroid) {
 		layout.AddAtPoint(feature.Name, style, centroid)
 	}
 }

@@ -31,7 +31,7 @@ func buildPalette() []color.RGBA {
 		}
 	}
 	for _, ground := range []color.RGBA{landColor, meadowColor, woodColor} {
-		for _, level := range []uint32{0, 6, 12} {
+		for _, level := range []uint32{0, 9, 17} {
 			addBlends(unpackColor(applyShade(packColor(ground), level)), contourColor, 0.12, contourOpacity, indexContourOpacity)
 		}
 	}

@@ -15,12 +15,12 @@ const (
 	cornerCount = Size/cellSize + 1
 
 	// Hillshade darkens the ground by up to maxShadeLevel steps of shadeStep/256.
-	maxShadeLevel = 15
-	shadeStep     = 3
+	maxShadeLevel = 21
+	shadeStep     = 2
 	// slopeExaggeration makes the low hills of the region visible.
 	slopeExaggeration = 1.7
 	// shadeStrength is the darkening of a slope that gets no light.
-	shadeStrength = 0.24
+	shadeStrength = 0.3
 )
 
 // ElevationSource supplies the terrain of tiles.
@@ -42,7 +42,7 @@ type reliefSample struct {
 
 // sampleRelief returns the relief at the cell corners of tile, row by row. The values depend only
 // on the position in the world, so adjacent tiles agree along their shared edge.
-func sampleRelief(source ElevationSource, tile maptile.Tile, intervalMeters float64) ([]reliefSample, error) {
+func sampleRelief(source ElevationSource, tile maptile.Tile) ([]reliefSample, error) {
 	// One more sample on each side gives the outermost corners a centered gradient.
 	const sampleCount = cornerCount + 2
 	origin := getPixelBound(tile, tile.Z).Min
@@ -64,8 +64,8 @@ func sampleRelief(source ElevationSource, tile maptile.Tile, intervalMeters floa
 			eastRise := (elevations[index+1] - elevations[index-1]) / (2 * cellSize)
 			southRise := (elevations[index+sampleCount] - elevations[index-sampleCount]) / (2 * cellSize)
 			samples = append(samples, reliefSample{
-				height: elevations[index] / intervalMeters,
-				slope:  math.Sqrt(eastRise*eastRise+southRise*southRise) / intervalMeters,
+				height: elevations[index] / contourIntervalMeters,
+				slope:  math.Sqrt(eastRise*eastRise+southRise*southRise) / contourIntervalMeters,
 				shade:  getShade(eastRise/metersPerPixel, southRise/metersPerPixel),
 			})
 		}

@@ -34,7 +34,7 @@ func Render(ctx context.Context, features []mapfeatures.Feature, elevation Eleva
 	group.Go(func() error {
 		defer close(paintQueue)
 		defer close(writeQueue)
-		return enqueueJobs(ctx, features, tiles, paintQueue, writeQueue)
+		return enqueueJobs(ctx, features, elevation, tiles, paintQueue, writeQueue)
 	})
 	for range runtime.GOMAXPROCS(0) {
 		group.Go(func() error { return paintJobs(ctx, elevation, paintQueue) })
@@ -43,7 +43,7 @@ func Render(ctx context.Context, features []mapfeatures.Feature, elevation Eleva
 	return group.Wait()
 }
 
-func enqueueJobs(ctx context.Context, features []mapfeatures.Feature, tiles []maptile.Tile, queues ...chan<- *job) error {
+func enqueueJobs(ctx context.Context, features []mapfeatures.Feature, elevation ElevationSource, tiles []maptile.Tile, queues ...chan<- *job) error {
 	enqueue := func(tile maptile.Tile, tileScene scene) bool {
 		next := &job{tile: tile, scene: tileScene, result: make(chan []byte, 1)}
 		for _, queue := range queues {
@@ -56,7 +56,7 @@ func enqueueJobs(ctx context.Context, features []mapfeatures.Feature, tiles []ma
 		return true
 	}
 	for _, coverage := range groupByZoom(tiles) {
-		zoomScene, err := buildScene(features, coverage)
+		zoomScene, err := buildScene(features, elevation, coverage)
 		if err != nil {
 			return err
 		}

@@ -83,7 +83,7 @@ func getExtent(bound orb.Bound) float64 {
 	return bound.Max.X() - bound.Min.X() + bound.Max.Y() - bound.Min.Y()
 }
 
-func buildScene(features []mapfeatures.Feature, coverage *coverage) (scene, error) {
+func buildScene(features []mapfeatures.Feature, elevation ElevationSource, coverage *coverage) (scene, error) {
 	isVisible := newZoomFilter(coverage)
 	paintsByClass := getPaintsByClass(coverage.zoom)
 	shapesByLayer := make([][]*shape, len(layers))
@@ -97,7 +97,7 @@ func buildScene(features []mapfeatures.Feature, coverage *coverage) (scene, erro
 		if len(parts) == 0 {
 			continue
 		}
-		for _, shape := range buildShapes(parts, paintsByClass[feature.Class]) {
+		for _, shape := range buildShapes(parts, paintsByClass[feature.Class], coverage.pixelBound) {
 			shapesByLayer[shape.paint.layerIndex] = append(shapesByLayer[shape.paint.layerIndex], shape)
 		}
 		if feature.Name != "" || feature.RouteNumber != "" {
@@ -109,38 +109,42 @@ func buildScene(features []mapfeatures.Feature, coverage *coverage) (scene, erro
 			slices.SortStableFunc(shapes, func(a, b *shape) int { return cmp.Compare(getExtent(b.bound), getExtent(a.bound)) })
 		}
 	}
-	sceneLabels, err := layOutLabels(namedFeatures, coverage)
+	sceneLabels, err := layOutLabels(namedFeatures, elevation, coverage)
 	return scene{shapes: slices.Concat(shapesByLayer...), labels: sceneLabels}, err
 }
 
 func convertToPixels(feature *mapfeatures.Feature, scale float64) orb.MultiLineString {
+	minPointCount := 2
+	if feature.Class.IsArea() {
+		minPointCount = 4
+	}
 	parts := make(orb.MultiLineString, 0, len(feature.Parts))
 	for _, part := range feature.Parts {
 		points := project.LineString(part.Clone(), func(point orb.Point) orb.Point { return scalePoint(point, scale) })
 		points = simplify.DouglasPeucker(simplificationTolerance).LineString(points)
-		if !feature.Class.IsArea() || len(points) > 3 {
+		if feature.Class.IsPoint() || len(points) >= minPointCount {
 			parts = append(parts, points)
 		}
 	}
 	return parts
 }
 
-// buildShapes returns the shapes that draw parts with paints, which are all fills or all strokes.
-func buildShapes(parts orb.MultiLineString, paints []*paint) []*shape {
+func buildShapes(parts orb.MultiLineString, paints []*paint, visibleBound orb.Bound) []*shape {
 	var shapes []*shape
-	if len(paints) == 0 || paints[0].width == 0 {
-		for _, paint := range paints {
+	for _, paint := range paints {
+		if paint.width == 0 {
 			shapes = append(shapes, &shape{paint: paint, parts: parts, bound: parts.Bound()})
+			continue
 		}
-		return shapes
-	}
-	startDistance := 0.0
-	for _, piece := range splitLine(parts[0]) {
-		pieceParts := orb.MultiLineString{piece}
-		for _, paint := range paints {
-			shapes = append(shapes, &shape{paint, pieceParts, piece.Bound().Pad(paint.width/2 + 1), startDistance})
+		for _, line := range parts {
+			startDistance := 0.0
+			for _, piece := range splitLine(line) {
+				if pieceBound := piece.Bound().Pad(paint.width/2 + 1); pieceBound.Intersects(visibleBound) {
+					shapes = append(shapes, &shape{paint, orb.MultiLineString{piece}, pieceBound, startDistance})
+				}
+				startDistance += planar.Length(piece)
+			}
 		}
-		startDistance += planar.Length(piece)
 	}
 	return shapes
 }

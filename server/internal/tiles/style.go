@@ -36,7 +36,7 @@ type road struct {
 }
 
 // casingWidth is how much wider than its fill a road's casing is, in pixels.
-const casingWidth = 2.4
+const casingWidth = 2.8
 
 // layers are in drawing order. Within a layer, small areas are drawn over large ones.
 var layers = slices.Concat(
@@ -58,6 +58,8 @@ var layers = slices.Concat(
 		newLineLayer(mapfeatures.ClassRiver, waterColor, 6, 1, 1.3, 1.7, 2, 2.4, 2.9, 3.6, 5, 7, 10, 14, 20),
 		newLineLayer(mapfeatures.ClassCoastline, waterColor, 5, 1.2, 1.2, 1.5, 2, 2, 2.5, 3),
 		newFillLayer(mapfeatures.ClassWater, waterColor, 0),
+		// The outline closes the antialiased seams between the polygons of a sea that is split on a grid.
+		newLineLayer(mapfeatures.ClassSea, waterColor, 0, 1.5),
 		newFillLayer(mapfeatures.ClassSea, waterColor, 0),
 		newLineLayer(mapfeatures.ClassRunway, buildingColor, 11, 2, 4, 7, 13, 24, 44, 60),
 		newFillLayer(mapfeatures.ClassBuilding, buildingColor, 14),

@@ -3,18 +3,18 @@ package tiles
 import (
 	"encoding/binary"
 	"image"
-	"image/color"
 	"math"
 
 	"github.com/paulmach/orb/maptile"
 )
 
 const (
-	contourIntervalMeters = 20 * 0.3048
-	// Every fifth contour is an index contour: wider, darker, and drawn from a lower zoom.
+	contourIntervalFeet   = 20
+	contourIntervalMeters = contourIntervalFeet * 0.3048
+	// Every fifth contour is an index contour: wider and darker, and alone at the lowest zoom.
 	indexContourPeriod                  = 5
 	minIndexContourZoom, minContourZoom = 13, 14
-	contourWidth, indexContourWidth     = 1.2, 2.0
+	contourWidth, indexContourWidth     = 1.3, 2.0
 	contourOpacity, indexContourOpacity = 0.22, 0.38
 	// contourReach is the distance in pixels from a contour beyond which a pixel is not touched.
 	contourReach = indexContourWidth/2 + 0.5
@@ -25,7 +25,7 @@ const (
 // drawTerrain multiplies hillshade into the image of tile and draws its contours. A contour is
 // drawn as the pixels whose elevation is near its own, so it needs no tracing and has no seams.
 func drawTerrain(tileImage *image.RGBA, source ElevationSource, tile maptile.Tile) error {
-	samples, err := sampleRelief(source, tile, contourIntervalMeters)
+	samples, err := sampleRelief(source, tile)
 	if err != nil {
 		return err
 	}
@@ -90,9 +90,7 @@ func drawCellContours(pixels []byte, corners *[4]reliefSample, zoom maptile.Zoom
 			contour := int(sample.height + 0.5)
 			if rise := math.Abs(sample.height - float64(contour)); contour > 0 && rise < contourReach*sample.slope {
 				opacity := getContourOpacity(contour, rise/sample.slope, sample.slope, zoom)
-				pixel := pixels[4*(y*Size+x):]
-				blended := blendColors(color.RGBA{R: pixel[0], G: pixel[1], B: pixel[2]}, contourColor, opacity)
-				pixel[0], pixel[1], pixel[2] = blended.R, blended.G, blended.B
+				blendPixel(pixels[4*(y*Size+x):], contourColor, opacity)
 			}
 		}
 	}
@@ -101,9 +99,12 @@ func drawCellContours(pixels []byte, corners *[4]reliefSample, zoom maptile.Zoom
 // getContourOpacity returns the opacity of a pixel that is distance pixels from a contour.
 func getContourOpacity(contour int, distance, slope float64, zoom maptile.Zoom) float64 {
 	getCoverage := func(width float64) float64 { return max(0, min(1, width/2+0.5-distance)) }
+	isIndexContour := contour%indexContourPeriod == 0
 	switch {
-	case contour%indexContourPeriod == 0:
+	case isIndexContour && zoom >= minContourZoom:
 		return indexContourOpacity * getCoverage(indexContourWidth)
+	case isIndexContour:
+		return contourOpacity * getCoverage(contourWidth)
 	case zoom < minContourZoom:
 		return 0
 	default:
