@@ -29,6 +29,6 @@ func newRootCommand() *cobra.Command {
 		// Usage helps after wrong arguments, which are checked earlier, and not after a failed run.
 		PersistentPreRun: func(command *cobra.Command, _ []string) { command.SilenceUsage = true },
 	}
-	root.AddCommand(newServeCommand(), newMigrateCommand(), newMapCommand(), newEventsCommand())
+	root.AddCommand(newServeCommand(), newMigrateCommand(), newMapCommand(), newContentCommand(), newEventsCommand())
 	return root
 }

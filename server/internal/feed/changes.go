@@ -129,32 +129,35 @@ func listAbsentNotices(source, other release, kind ChangeKind) []NoticeChange {
 	var changes []NoticeChange
 	for _, notice := range source.notices {
 		if !otherIDs[notice.ID] {
-			subject, _ := source.describeSubject(notice)
-			changes = append(changes, NoticeChange{Kind: kind, Notice: notice, Subject: subject})
+			subjectPack, _ := source.findPack(notice.PreserveID)
+			changes = append(changes, NoticeChange{Kind: kind, Notice: notice, Subject: DescribeNoticeSubject(notice, subjectPack.bundle.Trails)})
 		}
 	}
 	return changes
 }
 
-// describeSubject names what notice applies to, and reports whether r contains that.
-func (r release) describeSubject(notice contract.Notice) (string, bool) {
-	subjectPack, hasPreserve := r.findPack(notice.PreserveID)
+// DescribeNoticeSubject names what notice applies to, given the trails of its preserve.
+func DescribeNoticeSubject(notice contract.Notice, trails []contract.Trail) string {
 	if notice.TrailID == nil {
-		return "all of " + notice.PreserveID, hasPreserve
+		return "all of " + notice.PreserveID
 	}
-	for _, trail := range subjectPack.bundle.Trails {
-		if trail.ID == *notice.TrailID {
-			return trail.Name + " in " + notice.PreserveID, true
-		}
+	if index := findTrailIndex(trails, *notice.TrailID); index >= 0 {
+		return trails[index].Name + " in " + notice.PreserveID
 	}
-	return *notice.TrailID, false
+	return *notice.TrailID
 }
 
+func findTrailIndex(trails []contract.Trail, id string) int {
+	return slices.IndexFunc(trails, func(trail contract.Trail) bool { return trail.ID == id })
+}
+
+// describeOrphanedNotices returns a warning for each notice whose preserve or trail r lacks.
 func describeOrphanedNotices(r release) []string {
 	var warnings []string
 	for _, notice := range r.notices {
-		if subject, isPresent := r.describeSubject(notice); !isPresent {
-			warnings = append(warnings, fmt.Sprintf("the notice %q is for %s, which the restored content does not have, so visitors will not see it there", notice.Reason, subject))
+		subjectPack, hasPreserve := r.findPack(notice.PreserveID)
+		if trails := subjectPack.bundle.Trails; !hasPreserve || (notice.TrailID != nil && findTrailIndex(trails, *notice.TrailID) < 0) {
+			warnings = append(warnings, fmt.Sprintf("the notice %q is for %s, which the restored content does not have, so visitors will not see it there", notice.Reason, DescribeNoticeSubject(notice, trails)))
 		}
 	}
 	return warnings
