@@ -21,6 +21,8 @@ import (
 	"sassafras/internal/live"
 	"sassafras/internal/mail"
 	"sassafras/internal/metrics"
+	"sassafras/internal/routing"
+	"sassafras/internal/weather"
 )
 
 const (
@@ -88,11 +90,18 @@ func createServices(settings config.Serve, db *gorm.DB) (api.Options, *jobs.Runn
 	if err != nil {
 		return api.Options{}, nil, err
 	}
+	weatherService, err := weather.NewService(weather.Options{
+		BaseURL: settings.NWSBaseURL, Contact: sender.FromAddress(), Directory: settings.Data.Directory,
+	})
+	if err != nil {
+		return api.Options{}, nil, err
+	}
 	runner, err := jobs.NewRunner(jobs.Options{
 		Settings:    settings.Redis,
 		Events:      store,
 		EmailSender: sender,
 		PeriodicJobs: []jobs.PeriodicJob{
+			{Name: "prefetch-weather", Interval: weather.PrefetchInterval, Run: weatherService.Prefetch},
 			{Name: "insert-reminders", Interval: reminderInterval, Run: store.InsertReminders},
 			{Name: "erase-expired-data", Interval: cleanupInterval, Run: func(ctx context.Context) error {
 				return errors.Join(store.EraseExpiredData(ctx), authService.DeleteExpiredRows(ctx))
@@ -109,6 +118,8 @@ func createServices(settings config.Serve, db *gorm.DB) (api.Options, *jobs.Runn
 		Auth:          authService,
 		Events:        store,
 		EventList:     events.NewListCache(store),
+		Router:        routing.NewService(),
+		Weather:       weatherService,
 		Live:          live.NewHub(),
 		CheckPostgres: func(ctx context.Context) error { return database.CheckHealth(ctx, db) },
 		CheckRedis:    runner.CheckHealth,

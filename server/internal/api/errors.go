@@ -14,6 +14,8 @@ import (
 	"sassafras/internal/database"
 	"sassafras/internal/datadir"
 	"sassafras/internal/events"
+	"sassafras/internal/routing"
+	"sassafras/internal/weather"
 )
 
 var (
@@ -57,6 +59,15 @@ var repliesByError = []struct {
 	{events.ErrEventStarted, errorReply{http.StatusConflict, contract.ErrorCodeEventStarted, "This event has already started."}},
 	{events.ErrAlreadyRegistered, errorReply{http.StatusConflict, contract.ErrorCodeAlreadyRegistered, "You've already signed up for this event."}},
 	{events.ErrRegistrationCancelled, errorReply{http.StatusConflict, contract.ErrorCodeRegistrationCancelled, "This sign-up was cancelled."}},
+
+	{routing.ErrMapNotImported, errorReply{http.StatusServiceUnavailable, contract.ErrorCodeMapNotImported, "Directions aren't available yet."}},
+	{routing.ErrOriginOutsideRegion, errorReply{http.StatusUnprocessableEntity, contract.ErrorCodeOutsideRegion, "You're outside the area that our directions cover."}},
+	{routing.ErrDestinationOutsideRegion, errorReply{http.StatusUnprocessableEntity, contract.ErrorCodeOutsideRegion, "This destination is outside the area that our directions cover."}},
+	{routing.ErrNoRoute, errorReply{http.StatusUnprocessableEntity, contract.ErrorCodeNoRoute, "We couldn't find a driving route."}},
+	{routing.ErrBusy, replyUnavailable},
+
+	{weather.ErrPreserveNotFound, errorReply{http.StatusNotFound, contract.ErrorCodePreserveNotFound, "This preserve is no longer listed."}},
+	{weather.ErrUnavailable, errorReply{http.StatusServiceUnavailable, contract.ErrorCodeWeatherUnavailable, "Weather is unavailable right now."}},
 }
 
 // repliesByStatus covers the errors that Fiber and the generated code return.

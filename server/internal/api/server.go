@@ -19,6 +19,8 @@ import (
 	"sassafras/internal/events"
 	"sassafras/internal/live"
 	"sassafras/internal/metrics"
+	"sassafras/internal/routing"
+	"sassafras/internal/weather"
 )
 
 const (
@@ -38,6 +40,8 @@ type Options struct {
 	Auth          *auth.Service
 	Events        *events.Store
 	EventList     *events.ListCache
+	Router        *routing.Service
+	Weather       *weather.Service
 	Live          *live.Hub
 	Metrics       *metrics.Metrics // Nil turns metrics off.
 	CheckPostgres func(context.Context) error

@@ -111,7 +111,8 @@ func (r *Runner) Run(ctx context.Context) error {
 
 // enqueuePeriodicJob skips job while another replica's copy is still queued or running.
 func (r *Runner) enqueuePeriodicJob(ctx context.Context, job PeriodicJob) error {
-	err := r.enqueueTask(ctx, asynq.NewTask(job.Name, nil, asynq.Unique(job.Interval), asynq.Timeout(job.Interval)))
+	// A failed job keeps its uniqueness lock, which must expire before the next run.
+	err := r.enqueueTask(ctx, asynq.NewTask(job.Name, nil, asynq.Unique(job.Interval/2), asynq.Timeout(job.Interval)))
 	if errors.Is(err, asynq.ErrDuplicateTask) {
 		return nil
 	}
