@@ -21,3 +21,7 @@ export function showToast(message: string): void {
 export function hideToast(): void {
   usePromptStore.setState({ toast: null });
 }
+
+export function showStorageFailure(): void {
+  showToast("Could not save to this phone. Free up some space and try again.");
+}

@@ -1,5 +1,6 @@
 import { AppState } from "react-native";
 
+import type { Unsubscribe } from "../adapters/types";
 import { isOnline, useNetworkStore } from "../stores/networkStore";
 
 const FIRST_RETRY_DELAY_MS = 2000;
@@ -65,5 +66,20 @@ export function startRetryLoop(task: () => Promise<void>): RetryLoop {
       unsubscribeFromNetwork();
       appStateSubscription.remove();
     },
+  };
+}
+
+/** A retry loop for a module to hold: run does nothing unless the loop is started. */
+export function createRetryLoop(task: () => Promise<void>): {
+  start: () => Unsubscribe;
+  run: () => Promise<void>;
+} {
+  let activeLoop: RetryLoop | null = null;
+  return {
+    start: () => {
+      activeLoop = startRetryLoop(task);
+      return activeLoop.stop;
+    },
+    run: async () => activeLoop?.run(),
   };
 }

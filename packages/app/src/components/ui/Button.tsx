@@ -5,7 +5,7 @@ import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from "r
 import { DISABLED_OPACITY, radii, sizes, spacing, useTheme, type Colors } from "../../theme";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
-import { Touchable } from "./Touchable";
+import { addPressedState } from "./Touchable";
 
 interface VariantColors {
   foreground: keyof Colors;
@@ -51,7 +51,6 @@ export function Button({
   const { foreground, background, border }: VariantColors = VARIANTS[variant];
   return (
     <ElementsButton
-      TouchableComponent={Touchable}
       type="clear"
       radius={radii.button}
       aria-label={accessibilityLabel}
@@ -59,7 +58,7 @@ export function Button({
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
       android_ripple={null}
-      style={styles.touchable}
+      style={addPressedState(styles.touchable)}
       containerStyle={[isDisabled && styles.disabled, style]}
       buttonStyle={[
         styles.button,

@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { createThemedStyles, radii, shadows, sizes, spacing } from "../../theme";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
-import { Touchable } from "./Touchable";
+import { addPressedState } from "./Touchable";
 
 interface ChipProps {
   label: string;
@@ -42,14 +42,13 @@ export function Chip({
   if (!onPress) return <View style={[styles.chip, styles[appearance]]}>{content}</View>;
   return (
     <ElementsChip
-      TouchableComponent={Touchable}
-      type="clear"
+      type="outline"
       role={isSelected === undefined ? "button" : "checkbox"}
       aria-checked={isSelected}
       aria-label={accessibilityLabel}
       onPress={() => onPress()}
       android_ripple={null}
-      style={styles.touchTarget}
+      style={addPressedState(styles.touchTarget)}
       containerStyle={styles.container}
       buttonStyle={[styles.chip, styles[appearance]]}
     >

@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { createThemedStyles, sizes, spacing, type Colors } from "../../theme";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
-import { Touchable } from "./Touchable";
+import { addPressedState } from "./Touchable";
 
 interface ListRowProps {
   title: string;
@@ -40,7 +40,7 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const styles = useStyles();
   const controlProps = onPress && {
-    Component: Touchable,
+    style: addPressedState(),
     role: isChecked === undefined ? ("button" as const) : ("checkbox" as const),
     "aria-checked": isChecked,
     "aria-label": accessibilityLabel,

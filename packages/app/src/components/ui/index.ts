@@ -13,6 +13,7 @@ export * from "./ListRow";
 export * from "./ModalSheet";
 export * from "./OfflinePill";
 export * from "./Pill";
+export * from "./PreservePhoto";
 export * from "./ProgressBar";
 export * from "./Row";
 export * from "./Screen";

@@ -1,0 +1,32 @@
+const EXPO_PACKAGES = "react-native|@react-native|expo|@expo|standard-navigation|@rneui|@gorhom";
+const ESM_PACKAGES = "supercluster|kdbush|flatbush|flatqueue|tinyqueue|cheap-ruler|pbf|@date-fns";
+
+const sharedSettings = {
+  transformIgnorePatterns: [`/node_modules/(?!(${EXPO_PACKAGES}|${ESM_PACKAGES}))`],
+  modulePathIgnorePatterns: ["<rootDir>/.cache"],
+};
+
+function createPhoneProject(platform) {
+  return {
+    ...sharedSettings,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ["<rootDir>/{packages/app,packages/map,tests/app}/**/*.test.{ts,tsx}"],
+    // Tests talk to local HTTP servers, which needs the Node build of axios.
+    moduleNameMapper: { "^axios$": require.resolve("axios") },
+    setupFilesAfterEnv: ["<rootDir>/tests/app/support/setup.ts"],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...sharedSettings,
+      displayName: "node",
+      testMatch: ["<rootDir>/{packages/shared,dev}/**/*.test.ts"],
+    },
+    createPhoneProject("ios"),
+    createPhoneProject("android"),
+  ],
+};

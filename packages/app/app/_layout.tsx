@@ -1,0 +1,5 @@
+export { RecoveryScreen as ErrorBoundary } from "../src/screens/RecoveryScreen";
+export { RootLayout as default } from "../src/screens/RootLayout";
+
+// A deep link opens above the tabs, so that Back has somewhere to go.
+export const unstable_settings = { anchor: "(tabs)" };

@@ -1,0 +1,74 @@
+import type { Preserve } from "@sassafras/shared/api";
+import type { LatLng } from "@sassafras/shared/geo/distance";
+import type { MatchReason } from "@sassafras/shared/preserves/search";
+import { router } from "expo-router";
+import { memo, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useDistance } from "../../hooks/useDistance";
+import { useOpenStatus } from "../../hooks/useOpenStatus";
+import { spacing } from "../../theme";
+import { PackPill } from "../packs/PackPill";
+import { PreservePhoto, Row, Text, Touchable } from "../ui";
+import { OpenStatusPill } from "./OpenStatusPill";
+import { formatCounty } from "./preserveText";
+
+const REASON_PREFIXES: Record<MatchReason["kind"], string> = {
+  species: "Lives here:",
+  highlight: "Highlight:",
+  activity: "Good for:",
+  county: "In",
+};
+
+interface PreserveRowProps {
+  preserve: Preserve;
+  /** Distance is measured from here. Defaults to the user's position. */
+  origin?: LatLng;
+  reason?: MatchReason | null;
+}
+
+export const PreserveRow = memo(function PreserveRow({
+  preserve,
+  origin,
+  reason,
+}: PreserveRowProps): ReactElement {
+  const distance = useDistance(preserve, origin);
+  const openStatus = useOpenStatus(preserve);
+  return (
+    <Touchable
+      testID="preserve-row"
+      onPress={() => router.push(`/preserves/${preserve.id}`)}
+      style={styles.row}
+    >
+      <PreservePhoto preserveId={preserve.id} style={styles.photo} />
+      <View style={styles.text}>
+        <Row style={styles.titleRow}>
+          <Text variant="rowTitle" style={styles.title}>
+            {preserve.name}
+          </Text>
+          {distance ? (
+            <Text variant="label" color="textSecondary">
+              {distance}
+            </Text>
+          ) : null}
+        </Row>
+        <Text variant="caption" color={reason ? "success" : "textMuted"}>
+          {reason ? `${REASON_PREFIXES[reason.kind]} ${reason.label}` : formatCounty(preserve)}
+        </Text>
+        <Row shouldWrap gap="xs" style={styles.pills}>
+          <OpenStatusPill status={openStatus} />
+          <PackPill preserveId={preserve.id} isCompact />
+        </Row>
+      </View>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.md, paddingVertical: spacing.sm },
+  photo: { width: 88, height: 82 },
+  text: { flex: 1, gap: spacing.xxs },
+  titleRow: { alignItems: "baseline" },
+  title: { flex: 1 },
+  pills: { marginTop: spacing.xs },
+});

@@ -1,0 +1,20 @@
+import type { LatLng } from "../geo/distance";
+
+export interface ZipLocation extends LatLng {
+  /** "Millville, NJ". */
+  town: string;
+}
+
+/** The five digits of input, ignoring surrounding spaces, or null when it is not a zip. */
+export function parseZip(input: string): string | null {
+  const zip = input.trim();
+  return /^\d{5}$/.test(zip) ? zip : null;
+}
+
+/** table has one "zip,lat,lng,town,state" line for each zip, and starts and ends with a newline. */
+export function findZipLocation(table: string, zip: string): ZipLocation | null {
+  const start = table.indexOf(`\n${zip},`);
+  if (start === -1) return null;
+  const [, lat, lng, town, state] = table.slice(start, table.indexOf("\n", start + 1)).split(",");
+  return { lat: Number(lat), lng: Number(lng), town: `${town}, ${state}` };
+}

@@ -1,0 +1,21 @@
+import { synchronizeFeed } from "@sassafras/app/src/services/feed/feedSynchronization";
+import { act, render } from "@testing-library/react-native";
+import { ExpoRoot } from "expo-router";
+import { getMockContext } from "expo-router/testing-library";
+
+import type { Phone } from "./phone";
+
+process.env.EXPO_ROUTER_IMPORT_MODE = "sync";
+
+/**
+ * Launches the app on phone and renders its real routes at url. renderRouter is not used, because
+ * its fake timers would run ahead of the test server's replies.
+ */
+export async function openApp(phone: Phone, url: string, { shouldWaitForFeed = true } = {}) {
+  await phone.launch();
+  if (shouldWaitForFeed) await synchronizeFeed();
+  const view = render(<ExpoRoot context={getMockContext("./packages/app/app")} location={url} />);
+  // Lets the effects that read the stand-ins settle.
+  await act(async () => {});
+  return view;
+}

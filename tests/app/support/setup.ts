@@ -1,0 +1,28 @@
+import { configure } from "@testing-library/react-native";
+import "react-native-gesture-handler/jestSetup";
+
+jest.mock("react-native-worklets", () => require("react-native-worklets/lib/module/mock"));
+jest.mock("react-native-reanimated", () => ({
+  ...require("react-native-reanimated/mock"),
+  useReducedMotion: () => false,
+}));
+jest.mock("@gorhom/bottom-sheet", () => ({
+  __esModule: true,
+  ...require("@gorhom/bottom-sheet/mock"),
+}));
+jest.mock("expo-crypto", () => ({ randomUUID: () => require("node:crypto").randomUUID() }));
+
+// Every store returns to its initial state before each test, as on a fresh launch.
+jest.mock("zustand", () => {
+  const zustand = jest.requireActual("zustand");
+  const createStore = (initializer: unknown) =>
+    require("./stores").trackStore(zustand.create(initializer));
+  return {
+    ...zustand,
+    create: (initializer?: unknown) => (initializer ? createStore(initializer) : createStore),
+  };
+});
+
+beforeEach(() => require("./stores").resetStores());
+
+configure({ asyncUtilTimeout: 15_000 });
