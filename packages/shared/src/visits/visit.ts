@@ -3,7 +3,7 @@ import { z } from "zod";
 export const MAX_NOTE_LENGTH = 1000;
 export const MAX_PHOTO_COUNT = 10;
 
-export const photoRefSchema = z.object({
+const photoRefSchema = z.object({
   /** Relative to the document directory, whose absolute path changes between app updates. */
   localUri: z.string(),
   width: z.number(),
@@ -21,7 +21,7 @@ const visitTrailSchema = z.object({
 });
 
 /** What the visit form edits. */
-export const visitFieldsSchema = z.object({
+const visitFieldsSchema = z.object({
   /** A calendar date, as YYYY-MM-DD. It is never converted to an instant. */
   date: z.iso.date(),
   preserveId: z.string(),
@@ -39,6 +39,10 @@ export const visitSchema = visitFieldsSchema.extend({
   updatedAt: z.string(),
 });
 
+/** The unsaved content of the form for visitId, which may be a new visit. */
+export const visitDraftSchema = z.object({ visitId: z.string(), fields: visitFieldsSchema });
+
+export type VisitDraft = z.infer<typeof visitDraftSchema>;
 export type PhotoRef = z.infer<typeof photoRefSchema>;
 export type VisitTrail = z.infer<typeof visitTrailSchema>;
 export type VisitFields = z.infer<typeof visitFieldsSchema>;
@@ -49,18 +53,35 @@ export function countCharacters(text: string): number {
   return Array.from(text).length;
 }
 
-/** The rules that fields must meet to be saved on the calendar date today. */
-export function createVisitFormSchema(today: string): z.ZodType<VisitFields, VisitFields> {
+/** The rules that fields must meet to be saved with a date up to maximumDate. */
+export function createVisitFormSchema(maximumDate: string): z.ZodType<VisitFields, VisitFields> {
   return visitFieldsSchema.extend({
-    date: z.iso.date("Choose a date").refine((date) => date <= today, "Choose today or an earlier day"),
+    date: z.iso
+      .date("Choose a date")
+      .refine((date) => date <= maximumDate, "Choose today or an earlier day"),
     preserveId: z.string().min(1, "Choose a preserve"),
     note: z
       .string()
-      .refine((note) => countCharacters(note) <= MAX_NOTE_LENGTH, "Keep the note to 1,000 characters"),
+      .refine(
+        (note) => countCharacters(note) <= MAX_NOTE_LENGTH,
+        "Keep the note to 1,000 characters",
+      ),
     photos: z.array(photoRefSchema).max(MAX_PHOTO_COUNT, `Keep to ${MAX_PHOTO_COUNT} photos`),
   });
 }
 
 export function toVisitTrail({ id, name, colorHex, blaze, lengthKm }: VisitTrail): VisitTrail {
   return { id, name, colorHex, blaze, lengthKm };
+}
+
+/** The published trails, followed by those of savedTrails that the feed has since dropped. */
+export function listTrailOptions(
+  publishedTrails: VisitTrail[],
+  savedTrails: VisitTrail[],
+): VisitTrail[] {
+  const publishedIds = new Set(publishedTrails.map((trail) => trail.id));
+  return [
+    ...publishedTrails.map(toVisitTrail),
+    ...savedTrails.filter(({ id }) => !publishedIds.has(id)),
+  ];
 }

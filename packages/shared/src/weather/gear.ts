@@ -26,8 +26,7 @@ export interface GearConditions {
   snapshot: WeatherSnapshot;
   /** The calendar date at the preserve, as YYYY-MM-DD. */
   today: string;
-  /** Null between sunset and sunrise. */
-  daylightMinutesLeft: number | null;
+  daylightMinutesLeft: number;
 }
 
 /** What to bring on a walk that starts now, most important first. A missing value adds no item. */
@@ -45,7 +44,7 @@ export function recommendGear({ snapshot, today, daylightMinutesLeft }: GearCond
     (!isSnowy && precipProb !== null && precipProb >= RAIN_LIKELY_PERCENT);
   const isCold = tempC !== null && tempC < COLD_C;
   const isSunny = skies.includes("clear") || skies.includes("partlyCloudy");
-  const isLightShort = daylightMinutesLeft === null || daylightMinutesLeft < DUSK_MINUTES;
+  const isLightShort = daylightMinutesLeft < DUSK_MINUTES;
 
   const rules: [Gear, boolean][] = [
     ["rainJacket", isRainy],
