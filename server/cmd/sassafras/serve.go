@@ -17,10 +17,12 @@ import (
 	"sassafras/internal/config"
 	"sassafras/internal/database"
 	"sassafras/internal/events"
+	"sassafras/internal/feed"
 	"sassafras/internal/jobs"
 	"sassafras/internal/live"
 	"sassafras/internal/mail"
 	"sassafras/internal/metrics"
+	"sassafras/internal/reload"
 	"sassafras/internal/routing"
 	"sassafras/internal/weather"
 )
@@ -60,6 +62,12 @@ func runServer(ctx context.Context, settings config.Serve) error {
 	if err != nil {
 		return err
 	}
+	reloader := &reload.Reloader{
+		Directory: services.Directory, Router: services.Router, Weather: services.Weather, ReadPreserves: feed.ReadPreserves,
+	}
+	if err := reloader.LoadEssentials(ctx); err != nil {
+		slog.Error("starting without part of the data directory", "error", err)
+	}
 	listener, err := net.Listen("tcp", settings.HTTP.ListenAddress)
 	if err != nil {
 		return fmt.Errorf("listen on LISTEN_ADDRESS: %w", err)
@@ -69,6 +77,7 @@ func runServer(ctx context.Context, settings config.Serve) error {
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return server.Serve(ctx, listener) })
 	group.Go(func() error { return runner.Run(ctx) })
+	group.Go(func() error { reloader.Run(ctx); return nil })
 	group.Go(func() error { services.Live.WatchEvents(ctx, services.EventList); return nil })
 	group.Go(func() error { services.Live.WatchReleases(ctx, services.Directory.Releases()); return nil })
 	if services.Metrics != nil {

@@ -86,3 +86,8 @@ func DecodeReply[T any](t testing.TB, reply Reply) T {
 	require.NoError(t, json.Unmarshal(reply.Body, &value))
 	return value
 }
+
+// CloseIdleConnections closes the connections that clients keep open, which would delay a shutdown.
+func CloseIdleConnections() {
+	httpClient.CloseIdleConnections()
+}

@@ -9,6 +9,7 @@ import (
 	"github.com/stretchr/testify/require"
 	"gorm.io/gorm"
 
+	"sassafras/internal/auth"
 	"sassafras/internal/contract"
 	"sassafras/internal/events"
 )
@@ -38,6 +39,16 @@ func CreateUser(t testing.TB, db *gorm.DB, email string) uuid.UUID {
 	err := db.Exec("INSERT INTO users (id, email, display_name, created_at) VALUES (?, ?, 'Visitor', now())", id, email).Error
 	require.NoError(t, err)
 	return id
+}
+
+// CreateSessionToken signs in email without a code, and gives its user a display name.
+func CreateSessionToken(t testing.TB, service *auth.Service, email string) string {
+	t.Helper()
+	session, err := service.StartSession(t.Context(), email)
+	require.NoError(t, err)
+	_, err = service.UpdateDisplayName(t.Context(), session.User.ID, "Visitor")
+	require.NoError(t, err)
+	return session.Token
 }
 
 // RunConcurrently calls action with each index below count, all at once, and returns the results.
