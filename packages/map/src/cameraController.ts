@@ -22,10 +22,9 @@ export class CameraController {
   private request: ((size: Size) => Camera) | null = (size) =>
     getCameraForBounds(this.props.initialBounds, size, this.props.padding, this.props);
 
-  constructor(
-    private props: CameraProps,
-    private readonly moveCamera: CameraMover,
-  ) {}
+  private moveCamera: CameraMover | null = null;
+
+  constructor(private props: CameraProps) {}
 
   readonly handle: MapHandle = {
     fitBounds: (bounds, padding) => {
@@ -56,9 +55,15 @@ export class CameraController {
     this.applyRequest(false);
   }
 
-  /** Moves a new native view to the current camera. */
-  restoreCamera(): void {
-    if (this.camera && this.size) this.moveCamera(this.camera, this.size, false);
+  /** Null before layout. */
+  getCamera(): Camera | null {
+    return this.camera;
+  }
+
+  /** Connects a view that is ready for commands, and moves it to the current camera. */
+  attachView(moveCamera: CameraMover): void {
+    this.moveCamera = moveCamera;
+    if (this.camera && this.size) moveCamera(this.camera, this.size, false);
   }
 
   reportGesture(): void {
@@ -74,6 +79,6 @@ export class CameraController {
   private applyRequest(isAnimated: boolean): void {
     if (!this.size || !this.request) return;
     this.camera = this.request(this.size);
-    this.moveCamera(this.camera, this.size, isAnimated);
+    this.moveCamera?.(this.camera, this.size, isAnimated);
   }
 }

@@ -43,9 +43,8 @@ export class MapSurface {
   ) {
     const { map } = this;
     const element = map.getViewport();
-    this.camera = new CameraController(props, (camera, _size, isAnimated) =>
-      this.moveCamera(camera, isAnimated),
-    );
+    this.camera = new CameraController(props);
+    this.camera.attachView((camera, _size, isAnimated) => this.moveCamera(camera, isAnimated));
 
     map.on("change:size", () => this.camera.setSize(this.getSize()));
     map.on("moveend", () => this.camera.reportCameraAtRest(this.getCamera()));
