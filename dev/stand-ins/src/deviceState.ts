@@ -29,7 +29,7 @@ export interface DeviceSettings {
   /** What the in-memory image picker returns. Empty means that the user cancels. */
   pickerImages: PickedImage[];
   pendingImages: PickedImage[];
-  calendarResult: "saved" | "cancelled" | "denied";
+  calendarResult: "saved" | "cancelled" | "denied" | "unknown";
   /** False makes openUrl and openMapsApp reject, as when no app handles the URL. */
   canOpenUrls: boolean;
 }

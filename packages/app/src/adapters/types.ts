@@ -135,8 +135,8 @@ export interface CalendarEntry {
 }
 
 export interface CalendarAdapter {
-  /** Opens the system's form for a new calendar entry. */
-  addEntry: (entry: CalendarEntry) => Promise<"saved" | "cancelled" | "denied">;
+  /** Opens the system's form for a new entry. Android never reports the outcome: "unknown". */
+  addEntry: (entry: CalendarEntry) => Promise<"saved" | "cancelled" | "denied" | "unknown">;
 }
 
 export interface LinkingAdapter {
