@@ -34,6 +34,8 @@ export class MapSurface {
     ),
     view: new View({ enableRotation: false, multiWorld: true }),
   });
+  // Undefined only for a map in a worker.
+  private readonly element = this.map.getViewport() as HTMLElement;
   private isDragging = false;
   private loadedTileCount = 0;
 
@@ -42,7 +44,7 @@ export class MapSurface {
     onSecondaryPress: (position: LatLng) => void,
   ) {
     const { map } = this;
-    const element = map.getViewport();
+    const { element } = this;
     this.camera = new CameraController(props);
     this.camera.attachView((camera, _size, isAnimated) => this.moveCamera(camera, isAnimated));
 
@@ -87,7 +89,7 @@ export class MapSurface {
   }
 
   getVisibleMap(): VisibleMap | null {
-    const { left, top, width } = this.map.getViewport().getBoundingClientRect();
+    const { left, top, width } = this.element.getBoundingClientRect();
     if (width === 0) return null;
     return {
       props: this.props,
