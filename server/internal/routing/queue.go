@@ -1,6 +1,10 @@
 package routing
 
-import "sassafras/internal/routing/roadgraph"
+import (
+	"math/bits"
+
+	"sassafras/internal/routing/roadgraph"
+)
 
 // edgeQueue is a binary min-heap. container/heap would allocate for every push, so this one packs
 // a weight and an edge into one integer, which also makes the order of ties deterministic.
@@ -23,9 +27,9 @@ func (q *edgeQueue) pop() (roadgraph.EdgeID, roadgraph.Weight) {
 	smallest, lastIndex := items[0], len(items)-1
 	index := 0
 	for child := 1; child < lastIndex; child = 2*index + 1 {
-		if items[child+1] < items[child] {
-			child++
-		}
+		// The borrow selects the smaller child without a branch that the processor cannot predict.
+		_, borrow := bits.Sub64(items[child+1], items[child], 0)
+		child += int(borrow)
 		if items[lastIndex] <= items[child] {
 			break
 		}

@@ -1,8 +1,11 @@
 package graphbuild
 
 import (
+	"cmp"
 	"math"
 	"slices"
+
+	"github.com/paulmach/orb/maptile"
 
 	"sassafras/internal/osmdata"
 	"sassafras/internal/routing/carprofile"
@@ -15,9 +18,13 @@ const noJunction roadgraph.JunctionID = math.MaxUint32
 // kinks that mappers draw at junctions.
 const bearingSampleMeters = 20
 
+// orderZoom is the tile size by which ways are ordered.
+const orderZoom = 16
+
 type drivableWay struct {
 	*osmdata.Way
-	rules carprofile.Way
+	rules   carprofile.Way
+	quadkey uint64
 }
 
 // addSegments cuts each drivable way at its junctions.
@@ -33,6 +40,7 @@ func (b *builder) addSegments() {
 	}
 }
 
+// selectDrivableWays returns the ways in spatial order, so that neighbors share cache lines.
 func (b *builder) selectDrivableWays() []drivableWay {
 	var ways []drivableWay
 	var points []osmdata.Coordinate
@@ -42,10 +50,14 @@ func (b *builder) selectDrivableWays() []drivableWay {
 			continue
 		}
 		points = b.appendPoints(points[:0], way.Nodes)
-		if rules, isDrivable := carprofile.EvaluateWay(way.Tags, roadgraph.MeasureLine(points)); isDrivable {
-			ways = append(ways, drivableWay{way, rules})
+		rules, isDrivable := carprofile.EvaluateWay(way.Tags, roadgraph.MeasureLine(points))
+		if isDrivable && len(points) > 0 {
+			ways = append(ways, drivableWay{way, rules, maptile.At(points[len(points)/2].Point(), orderZoom).Quadkey()})
 		}
 	}
+	slices.SortFunc(ways, func(a, b drivableWay) int {
+		return cmp.Or(cmp.Compare(a.quadkey, b.quadkey), cmp.Compare(a.ID, b.ID))
+	})
 	return ways
 }
 

@@ -34,6 +34,8 @@ func (d *drive) classifyTransition(index int) maneuver {
 	from, to := d.getRoad(index-1), d.getRoad(index)
 	m := maneuver{start: index, end: index, degrees: d.graph.GetTurnDegrees(d.edges[index-1], d.edges[index])}
 	switch {
+	case from == to && !to.IsRoundabout && d.isOnlyWayAhead(m):
+		m.kind = kindNone
 	case to.IsFerry && !from.IsFerry:
 		m.kind = kindFerry
 	case from.IsFerry && !to.IsFerry:
@@ -50,6 +52,18 @@ func (d *drive) classifyTransition(index int) maneuver {
 		return d.classifyJunction(m)
 	}
 	return m
+}
+
+// isOnlyWayAhead reports whether m goes straight and no other road leads ahead. Most junctions on a
+// route are like this, and it is settled without reading the other roads' attributes.
+func (d *drive) isOnlyWayAhead(m maneuver) bool {
+	from, to := d.edges[m.start-1], d.edges[m.start]
+	for _, exit := range d.graph.GetExits(d.graph.GetSource(to)) {
+		if exit != to && exit != from.Reverse() && math.Abs(d.graph.GetTurnDegrees(from, exit)) <= forkDegrees {
+			return false
+		}
+	}
+	return math.Abs(m.degrees) <= straightDegrees
 }
 
 // getBranches returns the roads that the driver could take instead of the edge at index. The result

@@ -51,7 +51,8 @@ func (g *Graph) GetTurnsInto(junction JunctionID, exitOrdinal int) []Turn {
 // GetTurn returns the turn from an edge onto the exit of its target that has exitOrdinal.
 func (g *Graph) GetTurn(from EdgeID, exitOrdinal int) Turn {
 	junction := g.GetTarget(from)
-	return g.GetTurnsInto(junction, exitOrdinal)[slices.Index(g.GetExits(junction), from.Reverse())]
+	exits := g.GetExits(junction)
+	return g.Turns[int(g.Junctions[junction].FirstTurn)+exitOrdinal*len(exits)+slices.Index(exits, from.Reverse())]
 }
 
 // GetTurnDegrees returns the change of direction from the end of one edge to the start of another.
