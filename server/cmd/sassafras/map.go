@@ -37,6 +37,7 @@ func newMapImportCommand() *cobra.Command {
 				return fmt.Errorf("map not imported: %w", err)
 			}
 			printImportReport(command.OutOrStdout(), report, time.Since(startedAt))
+			printOmittedInputs(command.OutOrStdout(), options)
 			printNextStep(command.OutOrStdout(), report, data.Directory)
 			return nil
 		},
@@ -56,6 +57,16 @@ func printImportReport(output io.Writer, report basemap.ImportReport, duration t
 	fmt.Fprintf(output, "  Elevation files:    %d\n", report.ElevationFileCount)
 	fmt.Fprintf(output, "  Road segments:      %d\n", report.Roads.SegmentCount)
 	fmt.Fprintf(output, "  Turn restrictions:  %d applied, %d skipped\n", report.Roads.AppliedRestrictionCount, report.Roads.SkippedRestrictionCount)
+}
+
+// printOmittedInputs is a reminder: an import takes nothing over from the previous map.
+func printOmittedInputs(output io.Writer, options basemap.ImportOptions) {
+	if options.ElevationDirectory == "" {
+		fmt.Fprintln(output, "Without --elevation-directory, trail maps have no hillshade or contours.")
+	}
+	if options.WaterPolygonsPath == "" {
+		fmt.Fprintln(output, "Without --water-polygons, only the shoreline of the sea is drawn.")
+	}
 }
 
 func printNextStep(output io.Writer, report basemap.ImportReport, directory datadir.Directory) {

@@ -95,7 +95,7 @@ func readSources(options ImportOptions, readExtract func() (*osmdata.Extract, er
 			return sources{}, err
 		}
 	}
-	fmt.Fprintln(options.Progress, "Reading", options.ExtractPath)
+	fmt.Fprintln(options.Progress, "Reading the extract")
 	if inputs.extract, err = readExtract(); err != nil {
 		return sources{}, err
 	}

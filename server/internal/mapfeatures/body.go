@@ -2,6 +2,7 @@ package mapfeatures
 
 import (
 	"encoding/binary"
+	"slices"
 
 	"github.com/paulmach/orb"
 )
@@ -44,7 +45,8 @@ func parseBody(class Class, body []byte) (Feature, error) {
 		}
 		feature.Parts[partIndex] = part
 	}
-	if decoder.hasFailed || len(decoder.remaining) > 0 {
+	hasEmptyPart := slices.ContainsFunc(feature.Parts, func(part orb.LineString) bool { return len(part) == 0 })
+	if decoder.hasFailed || len(decoder.remaining) > 0 || hasEmptyPart {
 		return Feature{}, ErrUnreadableFile
 	}
 	return feature, nil

@@ -15,8 +15,13 @@ import (
 
 // Lengths are in pixels.
 const (
-	// On narrower strokes, round caps and joins look no different and cost three times as much.
-	minRoundedWidth    = 3.5
+	// The rasterizer rounds negative coordinates toward zero, which distorts its first row and
+	// column. They are kept outside the tile.
+	canvasMargin = 1
+	canvasSize   = Size + canvasMargin
+	// On narrower strokes, round caps and joins cost time and look no different.
+	minRoundCapWidth, minRoundJoinWidth = 3.5, 8
+
 	haloWidth          = 5
 	shieldCornerRadius = 6
 	shieldBorderWidth  = 1.5
@@ -31,13 +36,18 @@ type canvas struct {
 }
 
 func newCanvas() *canvas {
-	tileImage := image.NewRGBA(image.Rect(0, 0, Size, Size))
-	return &canvas{image: tileImage, context: gg.NewContextForRGBA(tileImage), rasterizer: raster.NewRasterizer(Size, Size)}
+	canvasImage := image.NewRGBA(image.Rect(0, 0, canvasSize, canvasSize))
+	return &canvas{image: canvasImage, context: gg.NewContextForRGBA(canvasImage), rasterizer: raster.NewRasterizer(canvasSize, canvasSize)}
+}
+
+// getTileImage returns the tile's pixels, which are shared with the canvas.
+func (c *canvas) getTileImage() *image.RGBA {
+	return &image.RGBA{Pix: c.image.Pix[c.image.PixOffset(canvasMargin, canvasMargin):], Stride: c.image.Stride, Rect: image.Rect(0, 0, Size, Size)}
 }
 
 // reset starts the tile whose top left corner is origin.
 func (c *canvas) reset(origin orb.Point, background color.RGBA) {
-	c.origin = origin
+	c.origin = orb.Point{origin.X() - canvasMargin, origin.Y() - canvasMargin}
 	draw.Draw(c.image, c.image.Rect, image.NewUniform(background), image.Point{}, draw.Src)
 }
 
@@ -71,11 +81,12 @@ func (c *canvas) strokeLine(s *shape) {
 	c.context.SetLineWidth(s.paint.width)
 	c.context.SetDash(s.paint.dashes...)
 	c.context.SetDashOffset(s.startDistance)
-	if s.paint.width < minRoundedWidth || s.paint.dashes != nil {
-		c.context.SetLineCapButt()
-		c.context.SetLineJoinBevel()
-	} else {
+	c.context.SetLineCapButt()
+	if s.paint.width >= minRoundCapWidth && s.paint.dashes == nil {
 		c.context.SetLineCapRound()
+	}
+	c.context.SetLineJoinBevel()
+	if s.paint.width >= minRoundJoinWidth {
 		c.context.SetLineJoinRound()
 	}
 	c.context.Stroke()

@@ -109,9 +109,14 @@ func groupByZoom(tiles []maptile.Tile) []*coverage {
 	return slices.SortedFunc(maps.Values(coveragesByZoom), func(a, b *coverage) int { return cmp.Compare(a.zoom, b.zoom) })
 }
 
+// getWorldBound returns the area in world units whose features can touch the tiles of c.
+func (c *coverage) getWorldBound() orb.Bound {
+	return scaleBound(c.pixelBound.Pad(strokeMargin), 1/getScale(c.zoom))
+}
+
 // containsBox reports whether every pixel of box is on a tile of c.
 func (c *coverage) containsBox(box orb.Bound) bool {
-	if !c.pixelBound.Contains(box.Min) || !c.pixelBound.Contains(box.Max) {
+	if !containsBound(c.pixelBound, box) {
 		return false
 	}
 	for x := uint32(box.Min.X() / Size); x <= uint32(box.Max.X()/Size); x++ {

@@ -44,7 +44,7 @@ func (p *tilePainter) paintTile(tile maptile.Tile, s scene) ([]byte, error) {
 		p.canvas.drawShape(shapes[0])
 	}
 	if hasTerrain {
-		if err := drawTerrain(p.canvas.image, p.elevation, tile); err != nil {
+		if err := drawTerrain(p.canvas.getTileImage(), p.elevation, tile); err != nil {
 			return nil, err
 		}
 	}
@@ -55,7 +55,7 @@ func (p *tilePainter) paintTile(tile maptile.Tile, s scene) ([]byte, error) {
 		p.canvas.drawLabel(label)
 	}
 
-	file, err := p.encoder.encode(p.canvas.image)
+	file, err := p.encoder.encode(p.canvas.getTileImage())
 	if isSolid {
 		p.solidTilesByColor[background] = file
 	}

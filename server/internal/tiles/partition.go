@@ -30,15 +30,14 @@ func partitionScene(s scene, tile maptile.Tile, coverage *coverage, visit func(m
 func (s scene) crop(bound orb.Bound) scene {
 	var cropped scene
 	clipBound := bound.Pad(clipMargin)
-	for _, shape := range s.shapes {
-		if !bound.Intersects(shape.bound) {
+	for _, original := range s.shapes {
+		if !bound.Intersects(original.bound) {
 			continue
 		}
-		if shape.paint.width == 0 && (!clipBound.Contains(shape.bound.Min) || !clipBound.Contains(shape.bound.Max)) {
-			shape = clipArea(shape, clipBound)
-		}
-		if len(shape.parts) > 0 {
-			cropped.shapes = append(cropped.shapes, shape)
+		if original.paint.width > 0 || containsBound(clipBound, original.bound) {
+			cropped.shapes = append(cropped.shapes, original)
+		} else if rings := clipRings(original.parts, clipBound); len(rings) > 0 {
+			cropped.shapes = append(cropped.shapes, &shape{paint: original.paint, parts: rings, bound: rings.Bound()})
 		}
 	}
 	for _, label := range s.labels {
@@ -49,9 +48,9 @@ func (s scene) crop(bound orb.Bound) scene {
 	return cropped
 }
 
-func clipArea(area *shape, bound orb.Bound) *shape {
+func clipRings(area orb.MultiLineString, bound orb.Bound) orb.MultiLineString {
 	var rings orb.MultiLineString
-	for _, ring := range area.parts {
+	for _, ring := range area {
 		if !bound.Intersects(ring.Bound()) {
 			continue
 		}
@@ -60,7 +59,7 @@ func clipArea(area *shape, bound orb.Bound) *shape {
 			rings = append(rings, orb.LineString(clipped))
 		}
 	}
-	return &shape{paint: area.paint, parts: rings, bound: rings.Bound()}
+	return rings
 }
 
 // coversTile reports whether s is an area that fills the tile with the given pixel bound.

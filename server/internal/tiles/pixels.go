@@ -35,3 +35,7 @@ func scalePoint(point orb.Point, scale float64) orb.Point {
 func scaleBound(bound orb.Bound, scale float64) orb.Bound {
 	return orb.Bound{Min: scalePoint(bound.Min, scale), Max: scalePoint(bound.Max, scale)}
 }
+
+func containsBound(outer, inner orb.Bound) bool {
+	return outer.Contains(inner.Min) && outer.Contains(inner.Max)
+}

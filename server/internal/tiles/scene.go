@@ -63,7 +63,7 @@ func NewFeatureFilter(tiles []maptile.Tile) mapfeatures.Filter {
 func newZoomFilter(coverage *coverage) mapfeatures.Filter {
 	paintsByClass := getPaintsByClass(coverage.zoom)
 	scale := getScale(coverage.zoom)
-	worldBound := scaleBound(coverage.pixelBound.Pad(strokeMargin), 1/scale)
+	worldBound := coverage.getWorldBound()
 	return func(class mapfeatures.Class, bound orb.Bound) bool {
 		if !worldBound.Intersects(bound) {
 			return false
@@ -93,7 +93,7 @@ func buildScene(features []mapfeatures.Feature, elevation ElevationSource, cover
 		if !isVisible(feature.Class, feature.Parts.Bound()) {
 			continue
 		}
-		parts := convertToPixels(feature, getScale(coverage.zoom))
+		parts := convertToPixels(feature, coverage)
 		if len(parts) == 0 {
 			continue
 		}
@@ -113,13 +113,18 @@ func buildScene(features []mapfeatures.Feature, elevation ElevationSource, cover
 	return scene{shapes: slices.Concat(shapesByLayer...), labels: sceneLabels}, err
 }
 
-func convertToPixels(feature *mapfeatures.Feature, scale float64) orb.MultiLineString {
-	minPointCount := 2
+func convertToPixels(feature *mapfeatures.Feature, coverage *coverage) orb.MultiLineString {
+	worldParts, minPointCount := feature.Parts, 2
 	if feature.Class.IsArea() {
 		minPointCount = 4
+		// A preserve's tiles show a small part of the sea, which is quicker to clip than to simplify.
+		if worldBound := coverage.getWorldBound(); !containsBound(worldBound, worldParts.Bound()) {
+			worldParts = clipRings(worldParts, worldBound)
+		}
 	}
-	parts := make(orb.MultiLineString, 0, len(feature.Parts))
-	for _, part := range feature.Parts {
+	scale := getScale(coverage.zoom)
+	parts := make(orb.MultiLineString, 0, len(worldParts))
+	for _, part := range worldParts {
 		points := project.LineString(part.Clone(), func(point orb.Point) orb.Point { return scalePoint(point, scale) })
 		points = simplify.DouglasPeucker(simplificationTolerance).LineString(points)
 		if feature.Class.IsPoint() || len(points) >= minPointCount {

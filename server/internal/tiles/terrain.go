@@ -18,6 +18,8 @@ const (
 	contourOpacity, indexContourOpacity = 0.22, 0.38
 	// contourReach is the distance in pixels from a contour beyond which a pixel is not touched.
 	contourReach = indexContourWidth/2 + 0.5
+	// Finer antialiasing of these faint lines would be invisible, and add a tenth to a pack's size.
+	coverageStepCount = 3
 	// Contours fade out where they would be closer together than this many pixels.
 	minContourSpacing = 5
 )
@@ -37,9 +39,9 @@ func drawTerrain(tileImage *image.RGBA, source ElevationSource, tile maptile.Til
 				continue
 			}
 			pixels := tileImage.Pix[tileImage.PixOffset(column*cellSize, row*cellSize):]
-			shadeCell(pixels, &corners)
+			shadeCell(pixels, tileImage.Stride, &corners)
 			if tile.Z >= minIndexContourZoom && isNearContour(&corners) {
-				drawCellContours(pixels, &corners, tile.Z)
+				drawCellContours(pixels, tileImage.Stride, &corners, tile.Z)
 			}
 		}
 	}
@@ -47,7 +49,7 @@ func drawTerrain(tileImage *image.RGBA, source ElevationSource, tile maptile.Til
 }
 
 // shadeCell darkens the cell whose first pixel starts pixels. The corners are in row order.
-func shadeCell(pixels []byte, corners *[4]reliefSample) {
+func shadeCell(pixels []byte, stride int, corners *[4]reliefSample) {
 	if corners[0].shade < 0.5 && corners[1].shade < 0.5 && corners[2].shade < 0.5 && corners[3].shade < 0.5 {
 		return
 	}
@@ -57,7 +59,7 @@ func shadeCell(pixels []byte, corners *[4]reliefSample) {
 		east := corners[1].shade + (corners[3].shade-corners[1].shade)*fraction
 		step := (east - west) / cellSize
 		shade := west + step/2 + 0.5
-		row := (*[4 * cellSize]byte)(pixels[4*y*Size:])
+		row := (*[4 * cellSize]byte)(pixels[y*stride:])
 		for x := range cellSize {
 			binary.LittleEndian.PutUint32(row[4*x:], applyShade(binary.LittleEndian.Uint32(row[4*x:]), uint32(shade)))
 			shade += step
@@ -80,7 +82,7 @@ func isNearContour(corners *[4]reliefSample) bool {
 	return math.Floor(highest) >= lowest
 }
 
-func drawCellContours(pixels []byte, corners *[4]reliefSample, zoom maptile.Zoom) {
+func drawCellContours(pixels []byte, stride int, corners *[4]reliefSample, zoom maptile.Zoom) {
 	for y := range cellSize {
 		fraction := (float64(y) + 0.5) / cellSize
 		west, east := corners[0].interpolate(corners[2], fraction), corners[1].interpolate(corners[3], fraction)
@@ -90,7 +92,7 @@ func drawCellContours(pixels []byte, corners *[4]reliefSample, zoom maptile.Zoom
 			contour := int(sample.height + 0.5)
 			if rise := math.Abs(sample.height - float64(contour)); contour > 0 && rise < contourReach*sample.slope {
 				opacity := getContourOpacity(contour, rise/sample.slope, sample.slope, zoom)
-				blendPixel(pixels[4*(y*Size+x):], contourColor, opacity)
+				blendPixel(pixels[y*stride+4*x:], contourColor, opacity)
 			}
 		}
 	}
@@ -98,7 +100,9 @@ func drawCellContours(pixels []byte, corners *[4]reliefSample, zoom maptile.Zoom
 
 // getContourOpacity returns the opacity of a pixel that is distance pixels from a contour.
 func getContourOpacity(contour int, distance, slope float64, zoom maptile.Zoom) float64 {
-	getCoverage := func(width float64) float64 { return max(0, min(1, width/2+0.5-distance)) }
+	getCoverage := func(width float64) float64 {
+		return math.Round(max(0, min(1, width/2+0.5-distance))*coverageStepCount) / coverageStepCount
+	}
 	isIndexContour := contour%indexContourPeriod == 0
 	switch {
 	case isIndexContour && zoom >= minContourZoom:
