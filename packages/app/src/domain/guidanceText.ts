@@ -19,17 +19,20 @@ export function findTrail(trails: readonly Trail[], id: string | undefined): Tra
 }
 
 /** "200 ft northeast". */
-export function formatDirection(vector: { distanceMeters: number; bearingDegrees: number }): string {
+export function formatDirection(vector: {
+  distanceMeters: number;
+  bearingDegrees: number;
+}): string {
   return `${formatShortDistance(vector.distanceMeters)} ${getCompassPoint(vector.bearingDegrees)}`;
 }
 
-/** "Left onto Creek Trail, 300 ft". */
+/** "Left onto Creek Trail". */
 export function formatManeuver(maneuver: Maneuver, trails: readonly Trail[]): string {
   const name = findTrail(trails, maneuver.trailId)?.name;
   const target = maneuver.isSameTrail
     ? `to stay on ${name ?? "the path"}`
     : `onto ${name ?? "an unblazed path"}`;
-  return `${TURN_LABELS[maneuver.direction]} ${target}, ${formatShortDistance(maneuver.distanceMeters)}`;
+  return `${TURN_LABELS[maneuver.direction]} ${target}`;
 }
 
 /** "Creek Trail is 200 ft northeast." */

@@ -3,14 +3,14 @@ import type { Position } from "@sassafras/shared/api";
 import { getPolygons, toLatLng } from "@sassafras/shared/geo/bounds";
 import type { LatLng } from "@sassafras/shared/geo/distance";
 import { createLanes } from "@sassafras/shared/trails/lanes";
-import { type Chain, traceComponents } from "@sassafras/shared/trails/lineMerging";
+import { traceComponents } from "@sassafras/shared/trails/lineMerging";
 import type { ReturnRoute } from "@sassafras/shared/trails/returnRoute";
 import { splitIntoSections, type TrackPoint } from "@sassafras/shared/trails/track";
 import type { TrailModel } from "@sassafras/shared/trails/trailModel";
 
 import { fadeColor, trailMapColors } from "../theme/trailMapColors";
 
-type Stroke = Pick<MapLine, "color" | "width" | "dashPattern">;
+export type Stroke = Pick<MapLine, "color" | "width" | "dashPattern">;
 
 /** Widths are in points. */
 const TRAIL_WIDTH = 4;
@@ -76,11 +76,10 @@ function getTrailStroke(model: TrailModel, trailId: string, emphasis: TrailEmpha
  */
 export function createTrailLines(
   model: TrailModel,
-  chains: readonly Chain[],
   emphasis: TrailEmphasis,
   metersPerPoint: number,
 ): MapLine[] {
-  const strokes = chains.flatMap(({ trailIds, coordinates }, chainIndex) => {
+  const strokes = model.chains.flatMap(({ trailIds, coordinates }, chainIndex) => {
     const spacingMeters = LANE_SPACING * metersPerPoint;
     const lanes =
       trailIds.length === 1

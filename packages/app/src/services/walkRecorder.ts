@@ -1,9 +1,5 @@
 import type { Fix } from "@sassafras/shared/trails/fixFilter";
-import {
-  recordFix,
-  restoreTrackRecorder,
-  type TrackPoint,
-} from "@sassafras/shared/trails/track";
+import { recordFix, restoreTrackRecorder, type TrackPoint } from "@sassafras/shared/trails/track";
 import type { TrailModel } from "@sassafras/shared/trails/trailModel";
 import {
   isWalkExpired,

@@ -1,3 +1,5 @@
+import { colord } from "colord";
+
 import { fixedColors } from "./colors";
 
 /** Overlays on the trail map. Both themes use the same tiles, so these do not depend on the theme. */
@@ -19,9 +21,7 @@ const FADE_RATIO = 0.55;
 
 /** Mixes a #rrggbb color with white. Translucency would darken wherever two lines meet. */
 export function fadeColor(colorHex: string): string {
-  const channels = [1, 3, 5].map((index) => {
-    const channel = Number.parseInt(colorHex.slice(index, index + 2), 16);
-    return Math.round(channel + (255 - channel) * FADE_RATIO).toString(16);
-  });
-  return `#${channels.join("")}`;
+  const { r, g, b } = colord(colorHex).toRgb();
+  const fade = (channel: number): number => channel + (255 - channel) * FADE_RATIO;
+  return colord({ r: fade(r), g: fade(g), b: fade(b) }).toHex();
 }

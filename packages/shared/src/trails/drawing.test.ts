@@ -1,14 +1,13 @@
 import type { Position } from "../api";
 import { createLanes } from "./lanes";
-import { mergeIntoChains, traceComponents } from "./lineMerging";
+import { traceComponents } from "./lineMerging";
 import { layOutMarkers } from "./markerLayout";
-import { buildTrailNetwork } from "./network";
 import { findProfilePoint } from "./profilePosition";
 import { createPosition, createTestBundle, testRuler } from "./testing/testBundle";
+import { getTrailModel } from "./trailModel";
 
 const bundle = createTestBundle();
-const network = buildTrailNetwork(bundle);
-const chains = mergeIntoChains(network.segments.filter((segment) => segment.trailIds.length > 0));
+const { network, chains } = getTrailModel(bundle);
 
 function getEdgeKeys(line: Position[]): string[] {
   return line.slice(1).map((point, index) => [line[index], point].map(String).sort().join(" "));
@@ -43,8 +42,8 @@ test("lanes keep their spacing around a corner", () => {
 });
 
 describe("markers", () => {
-  const layOut = (metersPerPoint: number, pinnedPoiIds: string[] = []) =>
-    layOutMarkers(testRuler, chains, bundle.pois, pinnedPoiIds, metersPerPoint);
+  const layOut = (metersPerPoint: number, pinnedPoiId?: string) =>
+    layOutMarkers(testRuler, chains, bundle.pois, pinnedPoiId, metersPerPoint);
   const countRidgeBlazes = (metersPerPoint: number) =>
     layOut(metersPerPoint).filter(
       (marker) => marker.kind === "blaze" && marker.trailIds.join() === "ridge",
@@ -55,7 +54,7 @@ describe("markers", () => {
   });
 
   test("keep a pinned lot when everything overlaps", () => {
-    expect(layOut(100, ["north-lot"]).map((marker) => marker.id)).toEqual(["poi-north-lot"]);
+    expect(layOut(100, "north-lot").map((marker) => marker.id)).toEqual(["poi-north-lot"]);
   });
 });
 

@@ -53,13 +53,13 @@ function hasSameTrails(a: PlacedMarker, b: PlacedMarker): boolean {
 
 /**
  * The blazes and points of interest that fit without overlap at one scale. In order of priority:
- * pinnedPoiIds, one blaze for each trail, parking, other points of interest, repeated blazes.
+ * pinnedPoiId, one blaze for each trail, parking, other points of interest, repeated blazes.
  */
 export function layOutMarkers(
   ruler: CheapRuler,
   chains: readonly Chain[],
   pois: readonly PointOfInterest[],
-  pinnedPoiIds: readonly string[],
+  pinnedPoiId: string | undefined,
   metersPerPoint: number,
 ): PlacedMarker[] {
   const placed: PlacedMarker[] = [];
@@ -78,7 +78,7 @@ export function layOutMarkers(
       .map((poi) => ({ kind: "poi", id: `poi-${poi.id}`, position: toPosition(poi), poi }));
 
   const blazes = createBlazeMarkers(ruler, chains, metersPerPoint);
-  placed.push(...createPoiMarkers((poi) => pinnedPoiIds.includes(poi.id)));
+  placed.push(...createPoiMarkers((poi) => poi.id === pinnedPoiId));
   for (const blaze of blazes) {
     if (!placed.some((other) => hasSameTrails(blaze, other))) placeIfClear(blaze);
   }

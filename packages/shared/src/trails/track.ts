@@ -97,6 +97,8 @@ export function splitIntoSections(points: readonly TrackPoint[]): TrackPoint[][]
 export function getTrackMeters(points: readonly TrackPoint[]): number {
   return points.reduce((totalMeters, point, index) => {
     const previous = points[index - 1];
-    return totalMeters + (previous && !point.startsSection ? getDistanceMeters(previous, point) : 0);
+    return (
+      totalMeters + (previous && !point.startsSection ? getDistanceMeters(previous, point) : 0)
+    );
   }, 0);
 }

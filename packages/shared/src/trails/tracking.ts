@@ -46,7 +46,8 @@ export function updateTracking(
   const point = toPosition(fix);
   const metersOutside = getMetersOutside(model.boundary, point);
   const position = { fix, receivedAt, metersOutside };
-  if (model.network.segments.length === 0) return { ...state, filter, position, isInaccurate: false };
+  if (model.network.segments.length === 0)
+    return { ...state, filter, position, isInaccurate: false };
 
   const offTrail = updateOffTrailState(state.offTrail, {
     fix,

@@ -1,0 +1,66 @@
+import type { ReactElement } from "react";
+import { useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { createThemedStyles, spacing } from "../../theme";
+import { Button, type IconName } from "../ui";
+
+/** In a narrower window, the labels need the space that the icons take. */
+const MIN_WIDTH_FOR_ICONS = 360;
+
+interface MapActionBarProps {
+  isRecording: boolean;
+  isGuiding: boolean;
+  onStartWalk: () => void;
+  onFinishWalk: () => void;
+  onToggleGuidance: () => void;
+  onHeightChange: (height: number) => void;
+}
+
+/** The two main actions, fixed under the sheet. */
+export function MapActionBar(props: MapActionBarProps): ReactElement {
+  const { isRecording, isGuiding } = props;
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { width, fontScale } = useWindowDimensions();
+  const getIcon = (name: IconName): IconName | undefined =>
+    width / fontScale >= MIN_WIDTH_FOR_ICONS ? name : undefined;
+
+  return (
+    <View
+      style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}
+      onLayout={(event) => props.onHeightChange(event.nativeEvent.layout.height)}
+    >
+      <Button
+        label={isRecording ? "Finish walk" : "Start walk"}
+        icon={getIcon(isRecording ? "flag-outline" : "footsteps-outline")}
+        variant="outlined"
+        onPress={isRecording ? props.onFinishWalk : props.onStartWalk}
+        style={styles.walkButton}
+      />
+      <Button
+        label={isGuiding ? "End guidance" : "Back to parking"}
+        icon={getIcon(isGuiding ? "close" : "return-down-back")}
+        variant={isGuiding ? "tonal" : "filled"}
+        onPress={props.onToggleGuidance}
+        style={styles.guidanceButton}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  bar: {
+    position: "absolute",
+    left: 0,
+    right: 0,
+    bottom: 0,
+    flexDirection: "row",
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    backgroundColor: colors.surface,
+  },
+  walkButton: { flex: 5 },
+  guidanceButton: { flex: 6 },
+}));

@@ -1,0 +1,162 @@
+import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  use,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from "react";
+import { Pressable, StyleSheet, View } from "react-native";
+
+import { createThemedStyles, radii, shadows, spacing } from "../../theme";
+
+const HANDLE_HEIGHT = 20;
+const HANDLE_HIT_SLOP = 12;
+/** Shows the panel's title row. */
+const MINIMIZED_HEIGHT = HANDLE_HEIGHT + 44;
+const RESTING_INDEX = 1;
+const EXPANDED_INDEX = 2;
+
+const SummaryHeightContext = createContext<((height: number) => void) | undefined>(undefined);
+const SheetStateContext = createContext({
+  isExpanded: false,
+  toggleExpanded: (): void => undefined,
+});
+
+/** The top of a panel, which the sheet shows at rest. The rest appears when it is pulled up. */
+export function SheetSummary({ children }: { children: ReactNode }): ReactElement {
+  const reportHeight = use(SummaryHeightContext);
+  return (
+    <View
+      style={styles.summary}
+      onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
+    >
+      {children}
+    </View>
+  );
+}
+
+/** The handle is also a button, for those who cannot drag. */
+function SheetHandle(): ReactElement {
+  const themedStyles = useThemedStyles();
+  const { isExpanded, toggleExpanded } = use(SheetStateContext);
+  return (
+    <Pressable
+      role="button"
+      aria-label={isExpanded ? "Show less" : "Show more"}
+      hitSlop={HANDLE_HIT_SLOP}
+      onPress={toggleExpanded}
+      style={styles.handle}
+    >
+      <View style={themedStyles.indicator} />
+    </Pressable>
+  );
+}
+
+interface MapSheetProps {
+  /** One panel, which starts with a SheetSummary. */
+  children: ReactNode;
+  /** A change returns the sheet to rest, with its content scrolled to the top. */
+  panelKey: string;
+  /** The height of the bar under the sheet. */
+  bottomInset: number;
+  /** Padding under the content, when the sheet reaches the home indicator. */
+  safeBottom: number;
+  maxRestingHeight: number;
+  maxHeight: number;
+  onRestingHeightChange: (height: number) => void;
+}
+
+/** The sheet over the trail map: minimized, at rest or expanded. */
+export function MapSheet(props: MapSheetProps): ReactElement {
+  const { panelKey, safeBottom, maxRestingHeight, maxHeight, onRestingHeightChange } = props;
+  const sheetRef = useRef<BottomSheet>(null);
+  const [summaryHeight, setSummaryHeight] = useState(maxRestingHeight);
+  const [contentHeight, setContentHeight] = useState(maxHeight);
+  const [isExpanded, setIsExpanded] = useState(false);
+
+  const minimizedHeight = MINIMIZED_HEIGHT + safeBottom;
+  // Snap points must increase strictly.
+  const restingHeight = Math.max(
+    minimizedHeight + 1,
+    Math.min(HANDLE_HEIGHT + summaryHeight + safeBottom, maxRestingHeight),
+  );
+  const expandedHeight = Math.max(
+    restingHeight + 1,
+    Math.min(HANDLE_HEIGHT + contentHeight, maxHeight),
+  );
+  const snapPoints = useMemo(
+    () => [minimizedHeight, restingHeight, expandedHeight],
+    [minimizedHeight, restingHeight, expandedHeight],
+  );
+  const sheetState = useMemo(
+    () => ({
+      isExpanded,
+      toggleExpanded: () =>
+        sheetRef.current?.snapToIndex(isExpanded ? RESTING_INDEX : EXPANDED_INDEX),
+    }),
+    [isExpanded],
+  );
+
+  useEffect(() => onRestingHeightChange(restingHeight), [onRestingHeightChange, restingHeight]);
+  useEffect(() => sheetRef.current?.snapToIndex(RESTING_INDEX), [panelKey]);
+
+  return (
+    <SheetStateContext value={sheetState}>
+      <BottomSheet
+        ref={sheetRef}
+        index={RESTING_INDEX}
+        snapPoints={snapPoints}
+        enableDynamicSizing={false}
+        animateOnMount={false}
+        bottomInset={props.bottomInset}
+        handleComponent={SheetHandle}
+        backgroundComponent={SheetBackground}
+        // The default groups the whole sheet into one element for screen readers.
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        onChange={(index) => setIsExpanded(index === EXPANDED_INDEX)}
+      >
+        <BottomSheetScrollView key={panelKey}>
+          <View
+            style={[styles.content, { paddingBottom: safeBottom + spacing.md }]}
+            onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}
+          >
+            <SummaryHeightContext value={setSummaryHeight}>{props.children}</SummaryHeightContext>
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </SheetStateContext>
+  );
+}
+
+function SheetBackground(): ReactElement {
+  return <View style={useThemedStyles().background} />;
+}
+
+const styles = StyleSheet.create({
+  handle: { height: HANDLE_HEIGHT, alignItems: "center", justifyContent: "center" },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  summary: { paddingBottom: spacing.xs },
+});
+
+const useThemedStyles = createThemedStyles((colors) => ({
+  background: {
+    position: "absolute",
+    inset: 0,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.floating,
+  },
+  indicator: {
+    width: 36,
+    height: 4,
+    borderRadius: radii.full,
+    backgroundColor: colors.borderStrong,
+  },
+}));

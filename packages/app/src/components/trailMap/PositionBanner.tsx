@@ -1,0 +1,93 @@
+import type { Preserve } from "@sassafras/shared/api";
+import { getDistanceMeters } from "@sassafras/shared/geo/distance";
+import { OUTSIDE_PRESERVE_METERS } from "@sassafras/shared/trails/boundary";
+import { MAX_FIX_AGE_MS } from "@sassafras/shared/trails/fixFilter";
+import type { TrackingState } from "@sassafras/shared/trails/tracking";
+import { formatMiles } from "@sassafras/shared/units/format";
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+
+import { getAdapters } from "../../adapters/registry";
+import { formatAge } from "../../domain/guidanceText";
+import { useCurrentTime } from "../../hooks/useCurrentTime";
+import { showToast } from "../../services/prompts";
+import type { LocationState } from "../../stores/locationStore";
+import type { BannerProps } from "../ui";
+import { MapBanner } from "./MapBanner";
+
+const SETTINGS_ACTION = {
+  label: "Settings",
+  onPress: () =>
+    void getAdapters()
+      .linking.openSettings()
+      .catch(() => showToast("Settings could not be opened.")),
+};
+
+interface PositionBannerProps {
+  preserve: Preserve;
+  location: Pick<LocationState, "status" | "isApproximate">;
+  tracking: TrackingState;
+}
+
+function describeMissingAccess({
+  status,
+}: PositionBannerProps["location"]): BannerProps | undefined {
+  const title = "Position unavailable";
+  switch (status) {
+    case "denied":
+    case "undetermined":
+      return {
+        title,
+        message: "Allow location to see yourself on the map.",
+        action: SETTINGS_ACTION,
+      };
+    case "servicesDisabled":
+      return { title, message: "Location is turned off on this phone.", action: SETTINGS_ACTION };
+    default:
+      return undefined;
+  }
+}
+
+function describePosition(props: PositionBannerProps, now: Date): BannerProps | undefined {
+  const { preserve, location, tracking } = props;
+  const { position, isInaccurate } = tracking;
+  if (isInaccurate && location.isApproximate) {
+    return {
+      title: "Finding your position…",
+      message: "Turn on precise location to see yourself on the trail.",
+      action: SETTINGS_ACTION,
+    };
+  }
+  if (isInaccurate) return { title: "Finding your position…", message: "The signal is weak here." };
+  if (!position) {
+    if (location.status === "checking") return undefined;
+    return location.status === "unavailable"
+      ? { title: "Position unavailable", message: "The map still works." }
+      : { title: "Finding your position…" };
+  }
+
+  const ageMs = now.getTime() - position.receivedAt;
+  if (ageMs > MAX_FIX_AGE_MS) {
+    return {
+      tone: "warning",
+      title: location.status === "unavailable" ? "Position unavailable" : "No GPS signal.",
+      message: `Your position is from ${formatAge(ageMs)} ago.`,
+    };
+  }
+  if (position.metersOutside <= OUTSIDE_PRESERVE_METERS) return undefined;
+  return {
+    icon: "car-outline",
+    message: `You are ${formatMiles(getDistanceMeters(position.fix, preserve))} from ${preserve.name}.`,
+    action: {
+      label: "Directions",
+      onPress: () => router.push(`/preserves/${preserve.id}/directions`),
+    },
+  };
+}
+
+/** Says why the dot is missing, old or off the map. */
+export function PositionBanner(props: PositionBannerProps): ReactElement | null {
+  const now = useCurrentTime(1000);
+  const banner = describeMissingAccess(props.location) ?? describePosition(props, now);
+  return banner ? <MapBanner icon="locate-outline" {...banner} /> : null;
+}

@@ -1,0 +1,136 @@
+import {
+  type Bounds,
+  type EdgeInsets,
+  getMetersPerPoint,
+  type LatLng,
+  type MapHandle,
+  type MapPolygon,
+  type Viewport,
+} from "@sassafras/map";
+import { getPolygons, toLatLng } from "@sassafras/shared/geo/bounds";
+import { OUTSIDE_PRESERVE_METERS } from "@sassafras/shared/trails/boundary";
+import { findTrailIdsNear } from "@sassafras/shared/trails/network";
+import { toPosition } from "@sassafras/shared/trails/position";
+import type { TrackedPosition } from "@sassafras/shared/trails/tracking";
+import type { TrailModel } from "@sassafras/shared/trails/trailModel";
+import { type ReactElement, type Ref, useMemo, useState } from "react";
+import { StyleSheet } from "react-native";
+
+import {
+  createGroundLines,
+  createRouteLines,
+  createTrackLines,
+  createTrailLines,
+} from "../../domain/trailLines";
+import { useHeading } from "../../hooks/useHeading";
+import { usePreserveTiles } from "../../hooks/useTiles";
+import type { WalkBack } from "../../hooks/useWalkBack";
+import { useWalkStore } from "../../stores/walkStore";
+import { sizes } from "../../theme";
+import { trailMapColors } from "../../theme/trailMapColors";
+import { BaseMap } from "../map/BaseMap";
+import { type Selection, selectTrails } from "./selection";
+import { useTrailMarkers } from "./useTrailMarkers";
+
+export const TRAIL_MAP_ZOOM_RANGE = { minZoom: 12, maxZoom: 19 };
+export const ZOOM_BEFORE_LAYOUT = 15;
+/** Lanes and markers are laid out again only when the zoom changes by this much. */
+const LAYOUT_ZOOM_STEP = 0.5;
+
+interface TrailMapCanvasProps {
+  mapRef: Ref<MapHandle>;
+  model: TrailModel;
+  initialBounds: Bounds;
+  padding: EdgeInsets;
+  closedTrailIds: readonly string[];
+  selection: Selection | undefined;
+  position: TrackedPosition | undefined;
+  /** Set while guidance is on. */
+  walkBack: WalkBack | undefined;
+  /** Must keep its identity between renders. */
+  onSelect: (selection: Selection | undefined) => void;
+  onPan: () => void;
+}
+
+function createPreserveFill({ bundle }: TrailModel): MapPolygon[] {
+  return getPolygons(bundle.preserve.boundary).map((rings, index) => ({
+    id: `preserve-${index}`,
+    rings: rings.map((ring) => ring.map(toLatLng)),
+    fillColor: trailMapColors.preserveFill,
+  }));
+}
+
+/** The map with its overlays. Trail lines depend on neither the position nor the heading. */
+export function TrailMapCanvas(props: TrailMapCanvasProps): ReactElement {
+  const { model, closedTrailIds, selection, position, walkBack, onSelect } = props;
+  const { preserve } = model.bundle;
+  const tiles = usePreserveTiles(preserve.id);
+  const headingDegrees = useHeading();
+  const trackPoints = useWalkStore(({ activeWalk }) =>
+    activeWalk?.preserveId === preserve.id ? activeWalk.points : undefined,
+  );
+  const [viewport, setViewport] = useState<Viewport>();
+
+  const zoom = viewport?.zoom ?? ZOOM_BEFORE_LAYOUT;
+  const layoutZoom = Math.round(zoom / LAYOUT_ZOOM_STEP) * LAYOUT_ZOOM_STEP;
+  const metersPerPoint = getMetersPerPoint(preserve.lat, layoutZoom);
+  const selectedTrailId = selection?.kind === "trail" ? selection.id : undefined;
+  const isFaded = selectedTrailId !== undefined;
+
+  const preserveFill = useMemo(() => createPreserveFill(model), [model]);
+  const groundLines = useMemo(() => createGroundLines(model), [model]);
+  const trailLines = useMemo(
+    () => createTrailLines(model, { closedTrailIds, selectedTrailId, isFaded }, metersPerPoint),
+    [model, closedTrailIds, selectedTrailId, isFaded, metersPerPoint],
+  );
+  const trackLines = useMemo(() => createTrackLines(trackPoints ?? []), [trackPoints]);
+  const lines = useMemo(
+    () => [
+      ...groundLines,
+      ...trailLines,
+      ...trackLines,
+      ...(walkBack ? createRouteLines(walkBack.route, walkBack.from, walkBack.lot) : []),
+    ],
+    [groundLines, trailLines, trackLines, walkBack],
+  );
+  const markers = useTrailMarkers({
+    model,
+    closedTrailIds,
+    activePoiId: selection?.kind === "poi" ? selection.id : walkBack?.lot.id,
+    metersPerPoint,
+    visibleBounds: viewport?.bounds,
+    onSelect,
+  });
+
+  function selectTrailsAt(point: LatLng): void {
+    const radiusMeters = (sizes.touchTarget / 2) * getMetersPerPoint(point.lat, zoom);
+    onSelect(selectTrails(findTrailIdsNear(model.network, toPosition(point), radiusMeters)));
+  }
+
+  return (
+    <BaseMap
+      ref={props.mapRef}
+      accessibilityLabel={`Trail map of ${preserve.name}`}
+      tiles={tiles}
+      initialBounds={props.initialBounds}
+      padding={props.padding}
+      {...TRAIL_MAP_ZOOM_RANGE}
+      polygons={tiles ? undefined : preserveFill}
+      lines={lines}
+      markers={markers}
+      userLocation={
+        position && {
+          lat: position.fix.lat,
+          lng: position.fix.lng,
+          accuracyMeters: position.fix.accuracyMeters,
+          headingDegrees,
+          label: position.metersOutside > OUTSIDE_PRESERVE_METERS ? "Outside preserve" : undefined,
+        }
+      }
+      onPress={selectTrailsAt}
+      onPan={props.onPan}
+      onViewportChange={setViewport}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}

@@ -1,0 +1,141 @@
+import { getDistanceMeters, type LatLng } from "@sassafras/shared/geo/distance";
+import { MAX_FIX_AGE_MS } from "@sassafras/shared/trails/fixFilter";
+import { findNearestOpenTrail } from "@sassafras/shared/trails/nearestTrail";
+import { findNearestLot } from "@sassafras/shared/trails/parking";
+import { toPosition } from "@sassafras/shared/trails/position";
+import type { TrackedPosition } from "@sassafras/shared/trails/tracking";
+import type { TrailModel } from "@sassafras/shared/trails/trailModel";
+import { formatFeet, formatShortDistance } from "@sassafras/shared/units/format";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { getAdapters } from "../../adapters/registry";
+import { findTrail, formatAge, formatNearestTrail } from "../../domain/guidanceText";
+import { useCurrentTime } from "../../hooks/useCurrentTime";
+import { showToast } from "../../services/prompts";
+import { spacing } from "../../theme";
+import { Banner, Button, Card, ModalSheet, SectionLabel, Text } from "../ui";
+
+const STATE_NAMES = { PA: "Pennsylvania", NJ: "New Jersey" } as const;
+const ON_TRAIL_METERS = 25;
+
+interface WhereAmIProps {
+  model: TrailModel;
+  /** The last accepted position, however old. */
+  position: TrackedPosition | undefined;
+}
+
+function Coordinates({ position }: { position: LatLng }): ReactElement {
+  return (
+    <Card variant="tinted" style={styles.coordinates}>
+      {(
+        [
+          ["Latitude", position.lat],
+          ["Longitude", position.lng],
+        ] as const
+      ).map(([label, degrees]) => (
+        <View key={label} accessible>
+          <SectionLabel>{label}</SectionLabel>
+          <Text variant="figure" selectable style={styles.digits}>
+            {degrees.toFixed(5)}
+          </Text>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+function describeSurroundings(
+  { bundle, network, lots }: TrailModel,
+  position: TrackedPosition,
+): string {
+  const { fix, metersOutside } = position;
+  if (metersOutside === Infinity) {
+    const distance = formatShortDistance(getDistanceMeters(fix, bundle.preserve));
+    return `You are outside this preserve, ${distance} from its center.`;
+  }
+  const sentences: string[] = [];
+  if (metersOutside > fix.accuracyMeters) {
+    sentences.push(`You are ${formatShortDistance(metersOutside)} outside the boundary.`);
+  }
+  // A dispatcher needs the nearest trail whether or not it is closed.
+  const nearest = findNearestOpenTrail(network, toPosition(fix), []);
+  if (nearest) {
+    const name = findTrail(bundle.trails, nearest.trailId)?.name ?? "an unblazed path";
+    const isOnTrail = nearest.distanceMeters <= ON_TRAIL_METERS;
+    sentences.push(isOnTrail ? `You are on ${name}.` : formatNearestTrail(nearest, bundle.trails));
+  }
+  const parking = findNearestLot(lots, fix);
+  if (parking) {
+    const distance = formatShortDistance(parking.distanceMeters);
+    sentences.push(`The nearest parking is ${parking.lot.name}, ${distance} away.`);
+  }
+  return sentences.join(" ");
+}
+
+function PositionDetails({ model, position }: WhereAmIProps): ReactElement {
+  const now = useCurrentTime(1000);
+  if (!position) {
+    const { parkingLat, parkingLng } = model.bundle.preserve;
+    return (
+      <Banner
+        tone="warning"
+        title="Your position is not known."
+        message={`The main parking lot is at ${parkingLat.toFixed(5)}, ${parkingLng.toFixed(5)}.`}
+      />
+    );
+  }
+  const ageMs = now.getTime() - position.receivedAt;
+  return (
+    <>
+      {ageMs > MAX_FIX_AGE_MS && (
+        <Banner tone="warning" message={`This position is from ${formatAge(ageMs)} ago.`} />
+      )}
+      <Coordinates position={position.fix} />
+      <Text color="textSecondary">
+        {describeSurroundings(model, position)} Accurate to about{" "}
+        {formatFeet(position.fix.accuracyMeters)}.
+      </Text>
+    </>
+  );
+}
+
+function openEmergencyCall(): void {
+  getAdapters()
+    .linking.openUrl("tel:911")
+    .catch(() => showToast("This device cannot make calls."));
+}
+
+/** The position in large type, to read to a dispatcher. */
+export function WhereAmISheet({
+  model,
+  position,
+  isVisible,
+  onClose,
+}: WhereAmIProps & { isVisible: boolean; onClose: () => void }): ReactElement {
+  const { name, county, state } = model.bundle.preserve;
+  return (
+    <ModalSheet title="Where am I" isVisible={isVisible} onClose={onClose}>
+      <View>
+        <Text variant="title">{name}</Text>
+        <Text color="textSecondary">
+          {county ? `${county} County, ${STATE_NAMES[state]}` : STATE_NAMES[state]}
+        </Text>
+      </View>
+      <PositionDetails model={model} position={position} />
+      <Button
+        label="Call 911"
+        icon="call"
+        variant="danger"
+        onPress={openEmergencyCall}
+        style={styles.call}
+      />
+    </ModalSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  coordinates: { gap: spacing.sm, padding: spacing.lg },
+  digits: { fontVariant: ["tabular-nums"], letterSpacing: 1 },
+  call: { marginTop: spacing.xs },
+});

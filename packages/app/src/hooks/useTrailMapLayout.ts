@@ -1,0 +1,54 @@
+import type { EdgeInsets } from "@sassafras/map";
+import { useMemo, useState } from "react";
+import { useWindowDimensions } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { sizes, spacing } from "../theme";
+
+/** The share of the window that the sheet at rest and the action bar may cover together. */
+const MAX_COVERED_RATIO = { overview: 0.39, detail: 0.52 };
+
+export interface TrailMapLayout {
+  /** The edges of the map that the header and the sheet cover. */
+  mapPadding: EdgeInsets;
+  sheet: {
+    bottomInset: number;
+    safeBottom: number;
+    maxRestingHeight: number;
+    maxHeight: number;
+    onRestingHeightChange: (height: number) => void;
+  };
+  setHeaderHeight: (height: number) => void;
+  setActionBarHeight: (height: number) => void;
+}
+
+/** Shares the window between the map, its header, the sheet and the action bar. */
+export function useTrailMapLayout(isOverview: boolean, hasActionBar: boolean): TrailMapLayout {
+  const window = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const toolbarHeight = insets.top + spacing.sm + sizes.touchTarget;
+  const [headerHeight, setHeaderHeight] = useState(toolbarHeight);
+  const [actionBarHeight, setActionBarHeight] = useState(sizes.button + insets.bottom);
+  const [restingHeight, setRestingHeight] = useState(0);
+
+  const bottomInset = hasActionBar ? actionBarHeight : 0;
+  const coveredHeight = restingHeight + bottomInset;
+  const mapPadding = useMemo(
+    () => ({ top: headerHeight, right: 0, bottom: coveredHeight, left: 0 }),
+    [headerHeight, coveredHeight],
+  );
+  const maxCoveredHeight = window.height * MAX_COVERED_RATIO[isOverview ? "overview" : "detail"];
+
+  return {
+    mapPadding,
+    sheet: {
+      bottomInset,
+      safeBottom: hasActionBar ? 0 : insets.bottom,
+      maxRestingHeight: Math.round(maxCoveredHeight - bottomInset),
+      maxHeight: window.height - toolbarHeight - spacing.sm - bottomInset,
+      onRestingHeightChange: setRestingHeight,
+    },
+    setHeaderHeight,
+    setActionBarHeight,
+  };
+}
