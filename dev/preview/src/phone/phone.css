@@ -24,14 +24,15 @@
   padding: var(--inset-top) 0 var(--inset-bottom) !important;
 }
 
-/* The status bar and the home indicator, in black or white against what lies under them. */
+/* The status bar and the home indicator, which invert what lies under them. */
 .has-system-bars body::before,
 .has-system-bars body::after {
   content: "";
   position: fixed;
   z-index: 100000;
   pointer-events: none;
-  backdrop-filter: blur(6px) grayscale(1) invert(1) contrast(20);
+  background: #ffffff;
+  mix-blend-mode: difference;
 }
 
 .has-system-bars body::before {
