@@ -20,7 +20,7 @@ func getRampMeters(x, _ float64) float64 {
 
 func newHill(center float64) func(x, y float64) float64 {
 	return func(x, y float64) float64 {
-		return 10 + 80*math.Exp(-(math.Pow(x-center, 2)+math.Pow(y-center, 2))/40000)
+		return 10 + 80*math.Exp(-((x-center)*(x-center)+(y-center)*(y-center))/40000)
 	}
 }
 
