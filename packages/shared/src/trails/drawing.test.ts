@@ -42,10 +42,8 @@ test("lanes keep their spacing around a corner", () => {
 });
 
 describe("markers", () => {
-  const layOut = (metersPerPoint: number, pinnedPoiId?: string) =>
-    layOutMarkers(testRuler, chains, bundle.pois, pinnedPoiId, metersPerPoint);
   const countRidgeBlazes = (metersPerPoint: number) =>
-    layOut(metersPerPoint).filter(
+    layOutMarkers(testRuler, chains, [], undefined, metersPerPoint).filter(
       (marker) => marker.kind === "blaze" && marker.trailIds.join() === "ridge",
     ).length;
 
@@ -54,7 +52,8 @@ describe("markers", () => {
   });
 
   test("keep a pinned lot when everything overlaps", () => {
-    expect(layOut(100, "north-lot").map((marker) => marker.id)).toEqual(["poi-north-lot"]);
+    const markers = layOutMarkers(testRuler, chains, bundle.pois, "north-lot", 100);
+    expect(markers.map((marker) => marker.id)).toEqual(["poi-north-lot"]);
   });
 });
 

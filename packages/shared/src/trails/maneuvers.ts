@@ -92,7 +92,9 @@ export function findNextManeuver(
     // The whole segment is used, since the first leg can be too short to have a bearing.
     const backward = getCoordinatesFrom(incoming.segment, nodes[0] ?? incoming.segment.toNode);
     const direction = getTurnDirection(ruler, backward, outgoing.coordinates);
-    const trailId = getFollowedTrailId(majorLegs.slice(index + 1), closedTrailIds);
+    const trailId =
+      outgoing.segment.trailIds.find((id) => id === currentTrailId) ??
+      getFollowedTrailId(majorLegs.slice(index + 1), closedTrailIds);
     const isSameTrail = trailId === currentTrailId;
     if (isSameTrail && (!isJunction || isObviousTurn(direction, trailId !== undefined))) continue;
 
