@@ -50,7 +50,6 @@ type Options struct {
 
 // Server implements StrictServerInterface and serves the static files.
 type Server struct {
-	pendingOperations
 	options       Options
 	app           *fiber.App
 	encodedEvents atomic.Pointer[encodedEventList]
