@@ -1,0 +1,46 @@
+import path from "node:path";
+
+import type { Environment } from "./commands";
+import { ROOT_DIRECTORY } from "./paths";
+import { type Service, startService } from "./service";
+
+const SHARED_ENVIRONMENT = {
+  BROWSER: "none",
+  EXPO_NO_TELEMETRY: "1",
+  // The version check is the one step of `expo start` that fails without internet access.
+  EXPO_NO_DEPENDENCY_VALIDATION: "1",
+  // Prevents the download of the DevTools shell, and Bonjour announcements.
+  EXPO_UNSTABLE_HEADLESS: "1",
+};
+
+/** Starts Metro for a development build on a phone, which reaches this computer at lanAddress. */
+export function startMetro(port: number, lanAddress: string, apiPort: number): Promise<Service> {
+  return startExpo("metro", "packages/app", ["--dev-client"], port, {
+    API_BASE_URL: `http://${lanAddress}:${apiPort}`,
+    REACT_NATIVE_PACKAGER_HOSTNAME: lanAddress,
+  });
+}
+
+export function startPreview(port: number, apiUrl: string, mailSinkUrl: string): Promise<Service> {
+  return startExpo("preview", "dev/preview", ["--web", "--localhost"], port, {
+    EXPO_PUBLIC_API_BASE_URL: apiUrl,
+    EXPO_PUBLIC_MAIL_SINK_URL: mailSinkUrl,
+  });
+}
+
+function startExpo(
+  name: string,
+  projectPath: string,
+  flags: string[],
+  port: number,
+  env: Environment,
+): Promise<Service> {
+  return startService({
+    name,
+    file: "expo",
+    commandArguments: ["start", ...flags, "--port", String(port)],
+    cwd: path.join(ROOT_DIRECTORY, projectPath),
+    env: { ...SHARED_ENVIRONMENT, ...env },
+    readinessUrl: `http://localhost:${port}/status`,
+  });
+}
