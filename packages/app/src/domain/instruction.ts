@@ -12,6 +12,8 @@ import { findTrail, formatDirection, formatManeuver } from "./guidanceText";
 
 /** Nearer than this, the user counts as on the route. */
 const ON_ROUTE_METERS = 30;
+/** A shorter straight line at the end of a route only crosses the lot. */
+const LOT_RADIUS_METERS = 75;
 
 export interface Instruction {
   text: string;
@@ -24,6 +26,12 @@ export interface Instruction {
   /** The trail to follow next. */
   trail?: Trail;
   caution?: string;
+}
+
+function getCaution({ startsOnClosedTrail, exitMeters }: TrailRoute): string | undefined {
+  if (startsOnClosedTrail) return "You are on a closed trail. This route leads you off it.";
+  if (exitMeters <= LOT_RADIUS_METERS) return undefined;
+  return `The last ${formatShortDistance(exitMeters)} is a straight line, not a trail.`;
 }
 
 function getTrailInstruction(
@@ -43,9 +51,7 @@ function getTrailInstruction(
     };
   }
 
-  const caution = route.startsOnClosedTrail
-    ? "You are on a closed trail. This route leaves it as soon as it can."
-    : undefined;
+  const caution = getCaution(route);
   const maneuver = findNextManeuver(tree, route.legs);
   if (!maneuver) {
     const text = `Follow ${currentName} to ${lotName}`;

@@ -63,6 +63,10 @@ describe("the return route", () => {
     expect(getCompassPoint(approach.bearingDegrees)).toBe("east");
   });
 
+  test("does not lead back to the trail from between it and the lot", () => {
+    expect(planRoute([-50, 600], [-200, 600]).route.kind).toBe("direct");
+  });
+
   test("ends within 30 m of the lot", () => {
     expect(planRoute([0, 29], MAIN_LOT).route.kind).toBe("arrived");
   });

@@ -23,6 +23,8 @@ export interface TrailRoute {
   legs: RouteLeg[];
   /** The straight line from the position to the first leg. */
   approach: { distanceMeters: number; bearingDegrees: number };
+  /** The length of the straight line from the last leg to the destination. */
+  exitMeters: number;
   startsOnClosedTrail: boolean;
 }
 
@@ -116,6 +118,7 @@ function findTrailRoute(tree: ReturnTree, position: Position): TrailRoute | unde
         distanceMeters: start.distanceMeters,
         bearingDegrees: ruler.bearing(position, start.point),
       },
+      exitMeters: ruler.lineDistance(points.slice(-2)),
       startsOnClosedTrail: isSegmentClosed(segment, tree.closedTrailIds),
     };
   }
@@ -132,7 +135,10 @@ export function findReturnRoute(tree: ReturnTree, position: Position): ReturnRou
   if (distanceMeters <= ARRIVED_METERS) return { kind: "arrived", distanceMeters };
 
   const route = findTrailRoute(tree, position);
-  if (route && route.approach.distanceMeters < distanceMeters) return route;
+  // Between the trail and a distant lot, a route would lead back to the trail.
+  if (route && Math.max(route.approach.distanceMeters, route.exitMeters) < distanceMeters) {
+    return route;
+  }
   return {
     kind: "direct",
     distanceMeters,

@@ -5,7 +5,7 @@ import type { LineMatch } from "./lineIndex";
 import { getOppositeNode, isSegmentClosed, type Segment, type TrailNetwork } from "./network";
 
 /** A lot farther than this from every segment has no route. */
-const MAX_LOT_ACCESS_METERS = 250;
+const MAX_LOT_ACCESS_METERS = 600;
 /** A lot is an area, so segments this much farther than the nearest one also reach it. */
 const LOT_EXTENT_METERS = 50;
 const OFF_TRAIL_COST_FACTOR = 3;

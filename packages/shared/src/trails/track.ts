@@ -3,9 +3,8 @@ import type { Fix } from "./fixFilter";
 
 const MAX_RECORDED_ACCURACY_METERS = 50;
 const MIN_STEP_METERS = 6;
-const STEP_ACCURACY_FACTOR = 1.3;
 /** The Kalman filter's process noise: how fast the true position drifts from the estimate. */
-const DRIFT_METERS_PER_SECOND = 2;
+const DRIFT_METERS_PER_SECOND = 2.2;
 
 /** Without a fix for longer than this, the track may be missing a part of the walk. */
 export const GAP_MS = 60_000;
@@ -73,7 +72,7 @@ export function recordFix(
   const { estimate: previous, lastPoint, wasInterrupted } = state;
   const startsSection = !previous || !lastPoint || isGap(previous, fix, wasInterrupted);
   const estimate = startsSection ? fix : smoothFix(previous, fix);
-  const minStepMeters = Math.max(MIN_STEP_METERS, STEP_ACCURACY_FACTOR * fix.accuracyMeters);
+  const minStepMeters = Math.max(MIN_STEP_METERS, fix.accuracyMeters);
   if (!startsSection && getDistanceMeters(lastPoint, estimate) < minStepMeters) {
     return { state: { estimate, lastPoint, wasInterrupted: false } };
   }
