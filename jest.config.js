@@ -24,6 +24,7 @@ module.exports = {
     {
       ...sharedSettings,
       displayName: "node",
+      testEnvironment: "<rootDir>/tests/app/support/timeZoneEnvironment.js",
       testMatch: ["<rootDir>/{packages/shared,dev}/**/*.test.ts"],
     },
     createPhoneProject("ios"),

@@ -6,6 +6,8 @@ import { loadFavorites } from "./favorites";
 import { startFeed } from "./feed/feedSynchronization";
 import { startNetworkMonitor } from "./network";
 import { loadPacks } from "./packs/packStartup";
+import { loadVisits } from "./visits";
+import { loadWeather } from "./weather";
 
 /** Loads every store from the phone and starts the background work. Waits for no request. */
 export async function startServices(adapters: Adapters, apiBaseUrl: string): Promise<Unsubscribe> {
@@ -14,7 +16,7 @@ export async function startServices(adapters: Adapters, apiBaseUrl: string): Pro
 
   const stopNetworkMonitor = await startNetworkMonitor();
   const stopFeed = await startFeed();
-  await Promise.all([loadPacks(), loadFavorites()]);
+  await Promise.all([loadPacks(), loadFavorites(), loadVisits(), loadWeather()]);
 
   return () => [stopNetworkMonitor, stopFeed].forEach((stop) => stop());
 }

@@ -1,8 +1,5 @@
 import { findZipLocation, type ZipLocation } from "@sassafras/shared/preserves/zip";
 
-export const INVALID_ZIP_MESSAGE = "Enter a 5-digit zip code.";
-export const UNKNOWN_ZIP_MESSAGE = "Zip not found.";
-
 export function lookUpZip(zip: string): ZipLocation | null {
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- loads the table on first use
   const { table } = require("../generated/zipTable.json") as { table: string };

@@ -8,6 +8,7 @@ import { StyleSheet, View } from "react-native";
 import { useDistance } from "../../hooks/useDistance";
 import { useOpenStatus } from "../../hooks/useOpenStatus";
 import { spacing } from "../../theme";
+import { ClosurePill } from "../notices/ClosurePill";
 import { PackPill } from "../packs/PackPill";
 import { PreservePhoto, Row, Text, Touchable } from "../ui";
 import { OpenStatusPill } from "./OpenStatusPill";
@@ -57,6 +58,7 @@ export const PreserveRow = memo(function PreserveRow({
         </Text>
         <Row shouldWrap gap="xs" style={styles.pills}>
           <OpenStatusPill status={openStatus} />
+          <ClosurePill preserveId={preserve.id} />
           <PackPill preserveId={preserve.id} isCompact />
         </Row>
       </View>

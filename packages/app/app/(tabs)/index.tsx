@@ -1,0 +1,1 @@
+export { MapHomeScreen as default } from "../../src/screens/MapHomeScreen";
