@@ -2,10 +2,12 @@ import { configure } from "@testing-library/react-native";
 import "react-native-gesture-handler/jestSetup";
 
 jest.mock("react-native-worklets", () => require("react-native-worklets/lib/module/mock"));
-jest.mock("react-native-reanimated", () => ({
-  ...require("react-native-reanimated/mock"),
+// The library's mock, which expo-router's testing library also installs, lacks this hook.
+jest.mock("react-native-reanimated/mock", () => ({
+  ...jest.requireActual("react-native-reanimated/mock"),
   useReducedMotion: () => false,
 }));
+jest.mock("react-native-reanimated", () => require("react-native-reanimated/mock"));
 jest.mock("@gorhom/bottom-sheet", () => ({
   __esModule: true,
   ...require("@gorhom/bottom-sheet/mock"),
@@ -25,4 +27,4 @@ jest.mock("zustand", () => {
 
 beforeEach(() => require("./stores").resetStores());
 
-configure({ asyncUtilTimeout: 15_000 });
+configure({ asyncUtilTimeout: 8000 });

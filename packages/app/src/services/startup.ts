@@ -6,7 +6,9 @@ import { loadFavorites } from "./favorites";
 import { startFeed } from "./feed/feedSynchronization";
 import { startNetworkMonitor } from "./network";
 import { loadPacks } from "./packs/packStartup";
+import { loadParkingChoices } from "./parking";
 import { loadVisits } from "./visits";
+import { loadWalks } from "./walkRecorder";
 import { loadWeather } from "./weather";
 
 /** Loads every store from the phone and starts the background work. Waits for no request. */
@@ -16,7 +18,14 @@ export async function startServices(adapters: Adapters, apiBaseUrl: string): Pro
 
   const stopNetworkMonitor = await startNetworkMonitor();
   const stopFeed = await startFeed();
-  await Promise.all([loadPacks(), loadFavorites(), loadVisits(), loadWeather()]);
+  await Promise.all([
+    loadPacks(),
+    loadFavorites(),
+    loadVisits(),
+    loadWalks(),
+    loadParkingChoices(),
+    loadWeather(),
+  ]);
 
   return () => [stopNetworkMonitor, stopFeed].forEach((stop) => stop());
 }

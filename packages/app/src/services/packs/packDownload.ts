@@ -1,4 +1,4 @@
-import { getPackManifest, type PackManifest, type PackPart } from "@sassafras/shared/api";
+import { getPackManifest, type PackPart } from "@sassafras/shared/api";
 import {
   getRequiredBytes,
   getTotalBytes,
@@ -60,22 +60,6 @@ async function downloadParts(parts: readonly PackPart[], transfer: PackTransfer)
   }
 }
 
-async function installPack(record: PackRecord, manifest: PackManifest): Promise<void> {
-  const { contentVersion, parts } = manifest;
-  const installed = { contentVersion, parts, downloadedAt: new Date().toISOString() };
-  try {
-    await savePackRecord({ ...record, installed, download: null });
-  } catch {
-    // Storage still names the previous parts, so their files must stay referenced.
-    const download = record.download && {
-      ...record.download,
-      state: "failed" as const,
-      failure: "storage" as const,
-    };
-    await savePackRecord({ ...record, download });
-  }
-}
-
 /** Returns why the download failed, or null when the pack is installed or was cancelled. */
 async function runDownload(transfer: PackTransfer): Promise<PackFailure | null> {
   const { preserveId, abortController } = transfer;
@@ -95,7 +79,12 @@ async function runDownload(transfer: PackTransfer): Promise<PackFailure | null> 
 
   const record = getPackRecord(preserveId);
   if (record?.download?.state !== "downloading") return null;
-  await installPack(record, manifest);
+  const installed = {
+    contentVersion: manifest.contentVersion,
+    parts: manifest.parts,
+    downloadedAt: new Date().toISOString(),
+  };
+  await savePackRecord({ ...record, installed, download: null });
   if (overview && getPackRecord(preserveId)) await saveOverview(overview);
   return null;
 }

@@ -4,7 +4,13 @@ import { getReferencedParts } from "@sassafras/shared/packs/packRecord";
 import { usePackStore } from "../../stores/packStore";
 import { showStorageFailure } from "../prompts";
 import { downloadPack } from "./packDownload";
-import { getPackRecord, removePackRecord, savePackRecord } from "./packRecords";
+import {
+  getPackRecord,
+  removePackRecord,
+  savePackRecord,
+  storedOverview,
+  storedPacks,
+} from "./packRecords";
 import { removeOtherParts } from "./partFiles";
 
 async function runQueueStep(): Promise<void> {
@@ -12,8 +18,11 @@ async function runQueueStep(): Promise<void> {
   const queuedRecord = records.find(({ download }) => download?.state === "queued");
   if (queuedRecord) await downloadPack(queuedRecord);
 
+  // After a failed write, storage still names parts that the store no longer does.
+  const { records: storedRecords } = await storedPacks.readAll();
+  const storedParts = getReferencedParts(storedRecords, await storedOverview.read());
   const state = usePackStore.getState();
-  await removeOtherParts(getReferencedParts(state.records, state.overview));
+  await removeOtherParts([...storedParts, ...getReferencedParts(state.records, state.overview)]);
 }
 
 /** Schedules one download, if any is queued, and a clean-up. Steps never overlap. */
