@@ -4,7 +4,9 @@ import type { Fix } from "./fixFilter";
 const MAX_RECORDED_ACCURACY_METERS = 50;
 const MIN_STEP_METERS = 6;
 /** The Kalman filter's process noise: how fast the true position drifts from the estimate. */
-const DRIFT_METERS_PER_SECOND = 2.2;
+const DRIFT_METERS_PER_SECOND = 1.4;
+/** Smoothing sparser fixes would cut the corners of switchbacks. */
+const MAX_SMOOTHED_INTERVAL_SECONDS = 10;
 
 /** Without a fix for longer than this, the track may be missing a part of the walk. */
 export const GAP_MS = 60_000;
@@ -51,7 +53,10 @@ function isGap(estimate: Fix, fix: Fix, wasInterrupted: boolean): boolean {
 
 /** One step of a constant-position Kalman filter. Unsmoothed noise would add to the distance. */
 function smoothFix(estimate: Fix, fix: Fix): Fix {
-  const driftMeters = (DRIFT_METERS_PER_SECOND * (fix.timestamp - estimate.timestamp)) / 1000;
+  const elapsedSeconds = (fix.timestamp - estimate.timestamp) / 1000;
+  if (elapsedSeconds > MAX_SMOOTHED_INTERVAL_SECONDS) return fix;
+
+  const driftMeters = DRIFT_METERS_PER_SECOND * elapsedSeconds;
   const variance = estimate.accuracyMeters ** 2 + driftMeters ** 2;
   const gain = variance / (variance + Math.max(1, fix.accuracyMeters) ** 2);
   return {
