@@ -9,6 +9,8 @@ import (
 	"syscall"
 
 	"github.com/spf13/cobra"
+
+	"sassafras/internal/database"
 )
 
 func main() {
@@ -17,6 +19,9 @@ func main() {
 	context.AfterFunc(ctx, stop)
 	if err := newRootCommand().ExecuteContext(ctx); err != nil {
 		fmt.Fprintln(os.Stderr, "Error:", err)
+		if database.IsNotMigrated(err) {
+			fmt.Fprintln(os.Stderr, "Run `sassafras migrate` first.")
+		}
 		os.Exit(1)
 	}
 }
@@ -30,5 +35,12 @@ func newRootCommand() *cobra.Command {
 		PersistentPreRun: func(command *cobra.Command, _ []string) { command.SilenceUsage = true },
 	}
 	root.AddCommand(newServeCommand(), newMigrateCommand(), newMapCommand(), newContentCommand(), newEventsCommand())
+	for _, group := range root.Commands() {
+		if group.HasSubCommands() {
+			// Otherwise a misspelled subcommand prints the help and exits with status 0.
+			group.Args = cobra.NoArgs
+			group.RunE = func(command *cobra.Command, _ []string) error { return command.Help() }
+		}
+	}
 	return root
 }

@@ -28,6 +28,8 @@ import (
 const (
 	connectTimeout = 3 * time.Second
 	maxIdleTime    = time.Minute
+	// undefinedTableCode is a SQLSTATE.
+	undefinedTableCode = "42P01"
 )
 
 // unavailableClasses are the SQLSTATE classes for connection exceptions, insufficient resources
@@ -96,6 +98,12 @@ func Migrate(ctx context.Context, db *gorm.DB) (int, error) {
 // CheckHealth returns an error when the database is unreachable or was never migrated.
 func CheckHealth(ctx context.Context, db *gorm.DB) error {
 	return db.WithContext(ctx).Exec("SELECT FROM " + goose.DefaultTablename + " LIMIT 1").Error
+}
+
+// IsNotMigrated reports whether err means that a table does not exist yet.
+func IsNotMigrated(err error) bool {
+	postgresError, ok := errors.AsType[*pgconn.PgError](err)
+	return ok && postgresError.Code == undefinedTableCode
 }
 
 // IsUnavailable reports whether err means that PostgreSQL is down, overloaded or too slow.
