@@ -3,6 +3,7 @@ package main
 import (
 	"errors"
 	"fmt"
+	"os"
 	"time"
 
 	"github.com/spf13/cobra"
@@ -11,6 +12,7 @@ import (
 	"sassafras/internal/config"
 	"sassafras/internal/content"
 	"sassafras/internal/content/starter"
+	"sassafras/internal/content/upload"
 	"sassafras/internal/database"
 	"sassafras/internal/events"
 	"sassafras/internal/feed"
@@ -58,14 +60,34 @@ func newContentPublishCommand() *cobra.Command {
 	command := &cobra.Command{
 		Use:   "publish DIRECTORY",
 		Short: "Check a content folder, then make it live",
-		Long:  "Check a content folder, then make it live. Needs DATA_DIRECTORY, and DATABASE_URL when the folder has an events.csv.",
-		Args:  cobra.ExactArgs(1),
+		Long: `Check a content folder, then make it live.
+
+Needs DATA_DIRECTORY, and DATABASE_URL when the folder has an events.csv.
+With - as DIRECTORY, reads the folder from standard input as a gzipped tar archive:
+
+  tar -czf - -C content . | ssh SERVER sassafras content publish -`,
+		Args: cobra.ExactArgs(1),
 	}
 	dryRun := command.Flags().Bool("dry-run", false, "show what would change, and change nothing")
 	command.RunE = func(command *cobra.Command, arguments []string) error {
+		if arguments[0] == "-" {
+			return publishUpload(command, *dryRun)
+		}
 		return publishContent(command, arguments[0], *dryRun)
 	}
 	return command
+}
+
+func publishUpload(command *cobra.Command, dryRun bool) error {
+	path, err := os.MkdirTemp("", "sassafras-content-")
+	if err != nil {
+		return fmt.Errorf("create a directory for the upload: %w", err)
+	}
+	defer os.RemoveAll(path)
+	if err := upload.Extract(command.InOrStdin(), path); err != nil {
+		return fmt.Errorf("%w; nothing was published", err)
+	}
+	return publishContent(command, path, dryRun)
 }
 
 func publishContent(command *cobra.Command, path string, dryRun bool) error {

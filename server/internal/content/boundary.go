@@ -133,12 +133,14 @@ type parcel struct {
 	polygon       orb.Polygon
 }
 
-// collectParcels returns the file's polygons or, when it has none, its closed lines.
+// collectParcels returns the file's polygons or, when it has none, its lines if all of them are
+// closed. A trails file has a few loops, and must not pass for a boundary.
 func collectParcels(source geometryFile) []parcel {
 	var polygons, outlines []parcel
-	shapeCount := 0
+	shapeCount, lineCount := 0, 0
 	for _, feature := range source.features {
 		shapeCount += len(feature.Polygons) + len(feature.Lines) + len(feature.Points)
+		lineCount += len(feature.Lines)
 		for _, polygon := range feature.Polygons {
 			polygons = append(polygons, parcel{feature.Number, polygon})
 		}
@@ -148,7 +150,7 @@ func collectParcels(source geometryFile) []parcel {
 			}
 		}
 	}
-	if len(polygons) == 0 {
+	if len(polygons) == 0 && len(outlines) == lineCount {
 		polygons = outlines
 	}
 	if len(polygons) > 0 && shapeCount > len(polygons) {

@@ -18,19 +18,32 @@ const minAbbreviationLength = 3
 
 var rangeSeparatorPattern = regexp.MustCompile(`(?i)\s*(?:[-–—]|\sto\s|\sthrough\s)\s*`)
 
+// bareClockPattern matches a time with neither a leading zero nor AM or PM.
+var bareClockPattern = regexp.MustCompile(`^[1-9]:\d\d$`)
+
 var namedTimes = map[string]contract.TimeOfDay{"sunrise": "sunrise", "sunset": "sunset", "noon": "12:00", "2400": "24:00"}
 
 func readOpeningHours(list yamlValue) []contract.OpeningPeriod {
 	periods := []contract.OpeningPeriod{}
 	for _, item := range list.readList() {
 		values := item.readMapping("days", "opensAt", "closesAt")
-		periods = append(periods, contract.OpeningPeriod{
+		period := contract.OpeningPeriod{
 			Days:     readWeekdays(values["days"]),
 			OpensAt:  readTimeOfDay(values.getField("opensAt"), "00:00"),
 			ClosesAt: readTimeOfDay(values.getField("closesAt"), "24:00"),
-		})
+		}
+		if isLikelyAfternoon(period, values["closesAt"]) {
+			item.addWarning("this opens at %s and closes at %s the next day; add PM to closesAt if it means the afternoon", period.OpensAt, period.ClosesAt)
+		}
+		periods = append(periods, period)
 	}
 	return periods
+}
+
+// isLikelyAfternoon reports whether closesAt was typed as "5:00", and so precedes a morning opening.
+func isLikelyAfternoon(period contract.OpeningPeriod, closesAt yamlValue) bool {
+	// "sunrise" sorts after every clock time, as a morning opening should here.
+	return closesAt.node != nil && bareClockPattern.MatchString(closesAt.node.Value) && period.ClosesAt <= period.OpensAt
 }
 
 func readWeekdays(list yamlValue) []contract.Weekday {

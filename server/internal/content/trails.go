@@ -38,7 +38,11 @@ func readTrails(source *directory, values yamlMapping, preserveID string, area *
 		return trails, nil
 	}
 
-	network := trailnet.Build(collected.lines)
+	network, err := trailnet.Build(collected.lines)
+	if err != nil {
+		values["trailsFile"].addError("%v", err)
+		return trails, nil
+	}
 	for index, listed := range listing {
 		var lines orb.MultiLineString
 		if first := slices.IndexFunc(collected.lines, func(line trailnet.Line) bool { return line.TrailIndex == index }); first >= 0 {

@@ -138,8 +138,8 @@ func decodeCoordinates(geometry *geoJSONObject) ([][][]geoJSONPosition, error) {
 	if coordinates == "null" || strings.Trim(coordinates, "[] \n\t") == "" {
 		return nil, nil
 	}
-	// Counting brackets bounds the memory that decoding takes: each position opens one.
-	if strings.Count(coordinates, "[") > 2*MaxVertexCount {
+	// Each position opens a bracket and has at most 4 numbers, so counting refuses before decoding allocates.
+	if strings.Count(coordinates, "[") > MaxVertexCount || strings.Count(coordinates, ",") > 4*MaxVertexCount {
 		return nil, ErrTooManyVertices
 	}
 	var groups [][][]geoJSONPosition

@@ -60,7 +60,7 @@ func ToSlug(name string) string {
 			return -1
 		}
 		return unicode.ToLower(character)
-	}, norm.NFD.String(name))
+	}, norm.NFKD.String(name))
 	words := strings.FieldsFunc(unaccented, func(character rune) bool {
 		return !unicode.IsLetter(character) && !unicode.IsDigit(character)
 	})

@@ -68,7 +68,7 @@ func (b *builder) joinCrossings(lineIndex int) []crossing {
 	line := b.lines[lineIndex]
 	for edgeIndex := range len(line.Points) - 1 {
 		edge := line.Points[edgeIndex : edgeIndex+2]
-		b.edges.Search(edge.Bound(), func(other plane.Edge) {
+		b.searchEdges(edge.Bound(), func(other plane.Edge) {
 			otherLine := b.lines[other.LineIndex]
 			fraction, otherFraction, isCrossing := intersectEdges(edge, otherLine.Points[other.EdgeIndex:])
 			at := location{lineIndex, line.GetEdgeMeasure(edgeIndex, fraction)}
@@ -77,7 +77,7 @@ func (b *builder) joinCrossings(lineIndex int) []crossing {
 				return
 			}
 			crossings = append(crossings, crossing{at.measure, other.LineIndex})
-			if isBehind(otherAt, at) {
+			if isBehind(otherAt, at) && !b.isMergedWith(at, otherAt) {
 				b.join(at, otherAt)
 			}
 		})
@@ -100,6 +100,17 @@ func (b *builder) joinEnds(lineIndex int, crossings []crossing) {
 			}
 		}
 	}
+}
+
+// isMergedWith reports whether an overlap already identifies at with other. Lines that run
+// together touch at most of their vertices, and none of those is a junction.
+func (b *builder) isMergedWith(at, other location) bool {
+	replacing, isReplaced := b.findReplacingOverlap(at)
+	if !isReplaced {
+		return false
+	}
+	target := replacing.toTarget(at.measure)
+	return target.lineIndex == other.lineIndex && math.Abs(target.measure-other.measure) <= JoinToleranceMeters
 }
 
 func areNeighbors(first, second location) bool {

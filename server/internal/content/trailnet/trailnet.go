@@ -4,6 +4,7 @@ package trailnet
 
 import (
 	"cmp"
+	"errors"
 	"slices"
 
 	"github.com/paulmach/orb"
@@ -24,7 +25,14 @@ const (
 	// selfJoinMeters is the least distance along a line between two of its own points that may be
 	// joined. Closer points are neighbors.
 	selfJoinMeters = 20.0
+
+	// The cost of tangled lines is quadratic. These limits are about 100 times what a large park needs.
+	maxComparisonCount = 20_000_000
+	maxCutCount        = 300_000
 )
+
+// ErrTooDense means that the lines cross or crowd each other too often to be a trail network.
+var ErrTooDense = errors.New("the lines cross or crowd each other too often to be trails; remove GPS noise and repeated recordings, or simplify the lines")
 
 // Line is one input line.
 type Line struct {
@@ -54,10 +62,12 @@ type builder struct {
 	// overlaps holds, for each line, the stretches that an earlier line replaces.
 	overlaps [][]overlap
 	cuts     cutSet
+	// comparisonCount counts the edges that searches have visited.
+	comparisonCount int
 }
 
 // Build splits lines at every junction and merges the stretches that run together.
-func Build(lines []Line) []Segment {
+func Build(lines []Line) ([]Segment, error) {
 	b := newBuilder(lines)
 	for lineIndex := range b.lines {
 		b.findOverlaps(lineIndex)
@@ -66,13 +76,16 @@ func Build(lines []Line) []Segment {
 		b.joinOverlaps(lineIndex)
 		b.joinEnds(lineIndex, b.joinCrossings(lineIndex))
 	}
+	if b.isTooDense() {
+		return nil, ErrTooDense
+	}
 	segments := dissolvePseudoNodes(b.splitLines())
 	simplifier := simplify.DouglasPeucker(SimplifyToleranceMeters)
 	for index := range segments {
 		segments[index].Points = simplifier.LineString(segments[index].Points)
 	}
 	renumberNodes(segments)
-	return segments
+	return segments, nil
 }
 
 func newBuilder(lines []Line) *builder {
@@ -94,6 +107,21 @@ func newBuilder(lines []Line) *builder {
 	return b
 }
 
+func (b *builder) isTooDense() bool {
+	return b.comparisonCount > maxComparisonCount || len(b.cuts.locations) > maxCutCount
+}
+
+// searchEdges visits nothing once the limits are exceeded, so that Build finishes quickly.
+func (b *builder) searchEdges(bound orb.Bound, visit func(plane.Edge)) {
+	if b.isTooDense() {
+		return
+	}
+	b.edges.Search(bound, func(edge plane.Edge) {
+		b.comparisonCount++
+		visit(edge)
+	})
+}
+
 func (b *builder) getPoint(at location) orb.Point {
 	return b.lines[at.lineIndex].Interpolate(at.measure)
 }
@@ -103,7 +131,7 @@ func (b *builder) getPoint(at location) orb.Point {
 func (b *builder) findNearLocations(point orb.Point, isEligible func(location) bool) []location {
 	var locations []location
 	var distances []float64
-	b.edges.Search(point.Bound().Pad(JoinToleranceMeters), func(edge plane.Edge) {
+	b.searchEdges(point.Bound().Pad(JoinToleranceMeters), func(edge plane.Edge) {
 		measure, distance := b.lines[edge.LineIndex].ProjectOnEdge(point, edge.EdgeIndex)
 		candidate := location{edge.LineIndex, measure}
 		if distance > JoinToleranceMeters || !isEligible(candidate) {
