@@ -77,6 +77,6 @@ func printNextStep(output io.Writer, report basemap.ImportReport, directory data
 	case report.HasChangedTiles:
 		fmt.Fprintln(output, "Run `sassafras content publish` again: until then, trail maps and offline packs keep their previous tiles.")
 	default:
-		fmt.Fprintln(output, "The tiles are the same as those of the previous map, so this import requires no new publish.")
+		fmt.Fprintln(output, "The tiles are unchanged: packs that were published from the previous map are up to date.")
 	}
 }

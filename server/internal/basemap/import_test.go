@@ -88,7 +88,7 @@ func TestAFailedImportLeavesOnlyThePreviousMap(t *testing.T) {
 			_, err := basemap.Import(t.Context(), directory, basemap.ImportOptions{ExtractPath: writeFile(t, "region.osm.pbf", "<html>Not Found</html>")})
 			return err
 		},
-		"not valid GeoJSON": func() error {
+		"sea.geojson": func() error {
 			return importTestExtract(t.Context(), basemap.ImportOptions{WaterPolygonsPath: writeFile(t, "sea.geojson", "{")})
 		},
 		"overlaps the extract": func() error {

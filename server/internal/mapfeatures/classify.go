@@ -29,7 +29,9 @@ var (
 		{"landuse", []string{"meadow", "grass", "farmland", "farm", "orchard", "vineyard"}, ClassMeadow},
 		{"leisure", []string{"park", "nature_reserve", "golf_course", "garden", "pitch"}, ClassPark},
 		{"landuse", []string{"conservation", "recreation_ground", "cemetery", "village_green"}, ClassPark},
-		{"boundary", []string{"national_park", "protected_area"}, ClassPark},
+		{"boundary", []string{"national_park"}, ClassPark},
+		// The IUCN's nature categories. boundary=protected_area would include historic districts.
+		{"protect_class", []string{"1", "1a", "1b", "2", "3", "4", "5", "6", "7"}, ClassPark},
 		{"amenity", []string{"parking"}, ClassParking},
 		{"landuse", []string{"residential", "commercial", "retail", "industrial"}, ClassResidential},
 		{"aeroway", []string{"aerodrome"}, ClassResidential},

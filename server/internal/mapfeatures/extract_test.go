@@ -94,8 +94,11 @@ func TestTagsDetermineTheClassOfAClosedWay(t *testing.T) {
 }
 
 func TestClutterIsOmitted(t *testing.T) {
-	for _, tags := range []string{"highway=footway,footway=sidewalk", "highway=proposed", "railway=rail,service=yard", "boundary=administrative,admin_level=8"} {
-		require.Empty(t, selectFeatures(newWay(1, tags, 11, 12)), tags)
+	for _, tags := range []string{
+		"highway=footway,footway=sidewalk", "highway=proposed", "railway=rail,service=yard",
+		"boundary=administrative,admin_level=8", "boundary=protected_area,protect_class=22",
+	} {
+		require.Empty(t, selectFeatures(newWay(1, tags, outerRing...)), tags)
 	}
 }
 

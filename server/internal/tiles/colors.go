@@ -21,7 +21,7 @@ var (
 	white              = newColor(0xffffff)
 	mainRoadColor      = newColor(0xfffdf2)
 	roadCasingColor    = newColor(0xcfcabd)
-	distantRoadColor   = newColor(0xdbd5c3)
+	distantRoadColor   = newColor(0xd3cdb9)
 	highwayColor       = newColor(0xfbe3ad)
 	highwayCasingColor = newColor(0xdcb978)
 	railwayColor       = newColor(0xbcb8b0)

@@ -2,9 +2,10 @@ package tiles
 
 import (
 	"image/color"
-	"maps"
 	"math"
 	"slices"
+
+	"github.com/paulmach/orb/maptile"
 )
 
 // palette is shared by all tiles, so that a color is the same on both sides of a tile edge. It
@@ -14,9 +15,11 @@ var palette = buildPalette()
 
 func buildPalette() []color.RGBA {
 	colors := []color.RGBA{landColor, white}
-	for _, layer := range layers {
-		for _, class := range slices.Sorted(maps.Keys(layer.colorsByClass)) {
-			colors = append(colors, layer.colorsByClass[class])
+	for zoom := range maptile.Zoom(maxStyledZoom + 1) {
+		for _, paints := range getPaintsByClass(zoom) {
+			for _, paint := range paints {
+				colors = append(colors, paint.color)
+			}
 		}
 	}
 	for _, ground := range []color.RGBA{landColor, residentialColor, parkColor, meadowColor, woodColor, wetlandColor} {
@@ -50,7 +53,6 @@ func buildPalette() []color.RGBA {
 	addBlends(white, waterColor, 0.33, 0.66)
 	addBlends(highwayColor, highwayCasingColor, 0.33, 0.66)
 	addBlends(landColor, borderColor, 0.33, 0.66)
-	addBlends(landColor, woodColor, 0.5)
 
 	var uniqueColors []color.RGBA
 	for _, candidate := range colors {

@@ -73,6 +73,14 @@ func TestASmallMeadowShowsWithinALargeWood(t *testing.T) {
 	require.Equal(t, woodColor, picture.RGBAAt(800, 800))
 }
 
+func TestLandCoverIsPalerInTheOverview(t *testing.T) {
+	area := newTestArea(8)
+
+	picture := area.render(t, nil, area.newFeature(mapfeatures.ClassWood, "", newSquare(100, 900)))
+
+	require.Equal(t, blendColors(landColor, woodColor, 0.5), picture.RGBAAt(250, 250))
+}
+
 func TestBuildingsAreOmittedFromRegionZooms(t *testing.T) {
 	for zoom, expected := range map[maptile.Zoom]color.RGBA{13: landColor, 14: buildingColor} {
 		area := newTestArea(zoom)

@@ -20,7 +20,7 @@ const (
 	// simplificationTolerance is the largest deviation that the eye does not notice.
 	simplificationTolerance = 0.35
 	// An area or line whose width plus height is below its minimum is too small to read.
-	minAreaExtent, minLineExtent = 7, 2
+	minLandCoverExtent, minAreaExtent, minLineExtent = 16, 7, 2
 	// strokeMargin is more than half of the widest stroke.
 	strokeMargin = 32
 	// maxPieceLength bounds how much of a line a tile draws outside its own edges.
@@ -72,10 +72,16 @@ func newZoomFilter(coverage *coverage) mapfeatures.Filter {
 			return true
 		}
 		minExtent := float64(minLineExtent)
-		if class.IsArea() {
+		paints := paintsByClass[class]
+		switch {
+		case len(paints) == 0:
+			return false
+		case paints[0].isBelowTerrain:
+			minExtent = minLandCoverExtent
+		case class.IsArea():
 			minExtent = minAreaExtent
 		}
-		return len(paintsByClass[class]) > 0 && getExtent(bound)*scale >= minExtent
+		return getExtent(bound)*scale >= minExtent
 	}
 }
 

@@ -11,7 +11,10 @@ import (
 
 // StyleVersion must increase with every change to the rendered pixels. It is part of the cache key
 // of preserve tiles.
-const StyleVersion = 1
+const StyleVersion = 2
+
+// maxStyledZoom is the zoom above which the style no longer changes.
+const maxStyledZoom = 17
 
 // layer draws the features of some classes in one way: as strokes if it has widths, else as fills.
 type layer struct {
@@ -53,9 +56,9 @@ var layers = slices.Concat(
 		}},
 		newFillLayer(mapfeatures.ClassParking, parkingColor, 14),
 		newLineLayer(mapfeatures.ClassDitch, waterColor, 14, 1.2, 1.5, 2, 2.4),
-		newLineLayer(mapfeatures.ClassStream, waterColor, 12, 1.2, 1.7, 0),
+		newLineLayer(mapfeatures.ClassStream, waterColor, 11, 0.9, 1.3, 1.7, 0),
 		newLineLayer(mapfeatures.ClassStream, streamColor, 14, 2, 2.6, 3.4, 4.5),
-		newLineLayer(mapfeatures.ClassRiver, waterColor, 6, 1, 1.3, 1.7, 2, 2.4, 2.9, 3.6, 5, 7, 10, 14, 20),
+		newLineLayer(mapfeatures.ClassRiver, waterColor, 6, 1, 1.5, 2, 2.3, 2.6, 2.9, 3.6, 5, 7, 10, 14, 20),
 		newLineLayer(mapfeatures.ClassCoastline, waterColor, 5, 1.2, 1.2, 1.5, 2, 2, 2.5, 3),
 		newFillLayer(mapfeatures.ClassWater, waterColor, 0),
 		// The outline closes the antialiased seams between the polygons of a sea that is split on a grid.
@@ -70,13 +73,13 @@ var layers = slices.Concat(
 		// Roads too narrow for a casing are single lines.
 		newLineLayer(mapfeatures.ClassServiceRoad, white, 14, 2, 0),
 		newLineLayer(mapfeatures.ClassStreet, distantRoadColor, 13, 1.5, 0),
-		newLineLayer(mapfeatures.ClassTertiaryRoad, distantRoadColor, 11, 1.3, 1.9, 0),
+		newLineLayer(mapfeatures.ClassTertiaryRoad, distantRoadColor, 10, 0.9, 1.4, 1.9, 0),
 		newLineLayer(mapfeatures.ClassSecondaryRoad, distantRoadColor, 9, 1, 1.4, 1.8, 0),
 		newLineLayer(mapfeatures.ClassPrimaryRoad, distantRoadColor, 7, 1, 1.4, 1.9, 0),
 		newLineLayer(mapfeatures.ClassRailway, railwayColor, 12, 1, 1.3, 1.7, 2, 2.4),
 		newLineLayer(mapfeatures.ClassRailway, railwayColor, 15, 7, 8, 9).withDashes(1.6, 22),
 		newLineLayer(mapfeatures.ClassTrunkRoad, highwayCasingColor, 7, 1, 1.4, 0),
-		newLineLayer(mapfeatures.ClassMotorway, highwayCasingColor, 5, 0.8, 1.2, 1.7, 0),
+		newLineLayer(mapfeatures.ClassMotorway, highwayCasingColor, 5, 0.9, 1.4, 2, 0),
 	},
 	newRoadLayers([]road{
 		{mapfeatures.ClassServiceRoad, white, roadCasingColor, 15, []float64{3, 5, 8}},
@@ -126,6 +129,20 @@ type paint struct {
 	isBelowTerrain bool
 }
 
+// getLandCoverOpacity fades land cover at overview zooms, where its patches would hide the roads.
+func getLandCoverOpacity(zoom maptile.Zoom) float64 {
+	switch {
+	case zoom <= 7:
+		return 0.3
+	case zoom <= 9:
+		return 0.5
+	case zoom == 10:
+		return 0.75
+	default:
+		return 1
+	}
+}
+
 // getPaintsByClass returns, for each class, the paints that draw it at zoom.
 func getPaintsByClass(zoom maptile.Zoom) [mapfeatures.ClassCount][]*paint {
 	var paintsByClass [mapfeatures.ClassCount][]*paint
@@ -141,6 +158,9 @@ func getPaintsByClass(zoom maptile.Zoom) [mapfeatures.ClassCount][]*paint {
 			}
 		}
 		for class, classColor := range layer.colorsByClass {
+			if layer.isBelowTerrain {
+				classColor = blendColors(landColor, classColor, getLandCoverOpacity(zoom))
+			}
 			paintsByClass[class] = append(paintsByClass[class], &paint{layerIndex, classColor, width, layer.dashes, layer.isBelowTerrain})
 		}
 	}
