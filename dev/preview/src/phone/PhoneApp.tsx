@@ -6,14 +6,17 @@ import { type ReactElement, useEffect, useState } from "react";
 
 import { getApiBaseUrl } from "../addresses";
 import { createBrowserDevice } from "./createBrowserDevice";
+import { SystemBars } from "./SystemBars";
 import { SystemSheet } from "./SystemSheet";
+
+/** True in the workbench's frame and in Playwright. A real phone's browser has its own bars. */
+const hasSystemBars = window.parent !== window || navigator.webdriver;
 
 export function PhoneApp(): ReactElement | null {
   const [device, setDevice] = useState<StandIns | null>(null);
 
   useEffect(() => {
-    const isSimulatedScreen = window.parent !== window || navigator.webdriver;
-    document.documentElement.classList.toggle("has-system-bars", isSimulatedScreen);
+    document.documentElement.classList.toggle("has-system-bars", hasSystemBars);
     void createBrowserDevice().then(setDevice);
   }, []);
 
@@ -21,6 +24,7 @@ export function PhoneApp(): ReactElement | null {
   return (
     <>
       <AppRoot adapters={device.adapters} apiBaseUrl={getApiBaseUrl()} />
+      {hasSystemBars && <SystemBars />}
       <SystemSheet device={device.controls.store} />
     </>
   );

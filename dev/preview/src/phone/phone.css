@@ -24,33 +24,34 @@
   padding: var(--inset-top) 0 var(--inset-bottom) !important;
 }
 
-/* The status bar and the home indicator, which invert what lies under them. */
-.has-system-bars body::before,
-.has-system-bars body::after {
-  content: "";
+/* Both invert what lies under them. */
+.status-bar,
+.home-indicator {
   position: fixed;
   z-index: 100000;
   pointer-events: none;
-  background: #ffffff;
   mix-blend-mode: difference;
 }
 
-.has-system-bars body::before {
-  inset: 0 calc(var(--inset-top) * 0.6) auto;
+.status-bar {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  inset: 0 calc(var(--inset-top) * 0.8) auto;
   height: var(--inset-top);
-  mask:
-    url('data:image/svg+xml,<svg xmlns="http://www.w3.org/2000/svg" width="44" height="16"><text x="4" y="13" font-family="system-ui,sans-serif" font-size="15" font-weight="600">9:41</text></svg>')
-      left 60% no-repeat,
-    url('data:image/svg+xml,<svg xmlns="http://www.w3.org/2000/svg" width="26" height="12"><rect x=".5" y=".5" width="22" height="11" rx="3" fill="none" stroke="black"/><rect x="2" y="2" width="19" height="8" rx="1.8"/><rect x="24" y="4" width="1.5" height="4" rx=".7"/></svg>')
-      right 60% no-repeat;
+  fill: #ffffff;
+  font:
+    15px Inter_600SemiBold,
+    system-ui;
 }
 
-.has-system-bars body::after {
+.home-indicator {
   bottom: 8px;
   left: calc(50% - 67px);
   width: 134px;
   height: min(5px, var(--inset-bottom));
   border-radius: 3px;
+  background: #ffffff;
 }
 
 .date-picker {
