@@ -71,7 +71,6 @@ export default function createConfig(): ExpoConfig {
     },
     plugins: [
       "expo-router",
-      "@react-native-vector-icons/ionicons",
       "@react-native-community/datetimepicker",
       "./plugins/withAndroidBackupRules.js",
       ["react-native-maps", { androidGoogleMapsApiKey: getAndroidMapsApiKey() }],
