@@ -46,6 +46,8 @@ describe("the generated native configuration", () => {
     expect(keys.sort()).toEqual([
       "NSCalendarsUsageDescription",
       "NSCameraUsageDescription",
+      // Added by expo-dev-client, which removes it from release builds.
+      "NSLocalNetworkUsageDescription",
       "NSLocationWhenInUseUsageDescription",
       "NSPhotoLibraryAddUsageDescription",
       "NSPhotoLibraryUsageDescription",
