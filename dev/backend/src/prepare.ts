@@ -89,7 +89,9 @@ function hashSample(): string {
 
 function generateSample(outputDirectory: string): Promise<string> {
   const script = path.join(SAMPLE_DIRECTORY, "src/main.ts");
-  return runCommand(process.execPath, ["--import", "tsx", script, outputDirectory], {
+  // A larger young generation halves the time spent collecting the generator's short-lived points.
+  const nodeFlags = ["--max-semi-space-size=128", "--import", "tsx"];
+  return runCommand(process.execPath, [...nodeFlags, script, outputDirectory], {
     cwd: ROOT_DIRECTORY,
   });
 }

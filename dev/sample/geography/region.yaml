@@ -161,7 +161,8 @@ motorways:
         [39.81, -75.48],
         Upland PA,
         [39.885, -75.28],
-        Philadelphia PA,
+        [39.91, -75.16],
+        [39.97, -75.145],
         [40.03, -75.05],
         [40.11, -74.91],
         Levittown PA,
@@ -214,7 +215,15 @@ motorways:
       ]
   - name: Schuylkill Expressway
     ref: I 76
-    through: [King of Prussia PA, Bala-Cynwyd PA, Philadelphia PA, Bellmawr NJ, Turnersville NJ]
+    through:
+      [
+        King of Prussia PA,
+        Bala-Cynwyd PA,
+        [39.955, -75.2],
+        [39.91, -75.16],
+        Bellmawr NJ,
+        Turnersville NJ,
+      ]
   - name: New Jersey Turnpike
     ref: NJTP
     through:
@@ -278,7 +287,7 @@ highways:
           Chester Heights PA,
           Media PA,
           Drexel Hill PA,
-          Philadelphia PA,
+          [40.015, -75.16],
         ],
     }
   - {
@@ -286,7 +295,7 @@ highways:
       ref: US 1,
       through:
         [
-          Philadelphia PA,
+          [40.015, -75.16],
           Trevose PA,
           Trenton NJ,
           Princeton NJ,
@@ -374,7 +383,7 @@ highways:
       ref: PA 309,
       through:
         [
-          Philadelphia PA,
+          [40.015, -75.16],
           Flourtown PA,
           Montgomeryville PA,
           Sellersville PA,

@@ -52,22 +52,24 @@ export function traceCurve(waypoints: Point[], style: CurveStyle): Point[] {
 
 /** Returns an irregular closed ring that approximates circle. */
 export function traceOutline({ center, radius }: Circle): Point[] {
-  const vertexCount = 48;
+  const vertexCount = 64;
+  const axisAngle = Math.PI * getBendNoise(center, 1000);
   return closeRing(
     Array.from({ length: vertexCount }, (_, index) => {
       const angle = (2 * Math.PI * index) / vertexCount;
-      const noise = getBendNoise(movePoint(center, angle, radius), radius * 1.8, 2);
-      return movePoint(center, angle, radius * (1 + 0.34 * noise));
+      const noise = getBendNoise(movePoint(center, angle, radius), radius * 2.6, 2);
+      const elongation = 0.92 + 0.2 * Math.cos(2 * (angle - axisAngle));
+      return movePoint(center, angle, radius * elongation * (1 + 0.36 * noise));
     }),
   );
 }
 
-/** Returns the banks of a stream that widens to mouthWidth, as a closed ring. */
-export function traceBanks(line: Point[], mouthWidth: number): Point[] {
+/** Returns the banks of a stream that widens from sourceWidth to mouthWidth, as a closed ring. */
+export function traceBanks(line: Point[], [sourceWidth, mouthWidth]: [number, number]): Point[] {
   const traceBank = (side: number): Point[] =>
     line.map((point, index) => {
-      const growth = 0.12 + 0.88 * (index / line.length) ** 1.5;
-      const width = mouthWidth * growth * (1 + 0.3 * getBendNoise(point, mouthWidth * 8));
+      const meanWidth = sourceWidth + (mouthWidth - sourceWidth) * (index / line.length) ** 1.5;
+      const width = meanWidth * (1 + 0.3 * getBendNoise(point, mouthWidth * 8));
       return movePoint(point, getTangentAngle(line, index) + (side * Math.PI) / 2, width / 2);
     });
   return closeRing([...traceBank(1), ...traceBank(-1).reverse()]);

@@ -78,6 +78,7 @@ function isVacant({ landscape, obstacles }: Context, point: Point, clearance: nu
     isNearSite(landscape.sites, point, DETAIL_MARGIN_METERS) &&
     landscape.proximity.preserve.getValue(point) < 0.6 &&
     landscape.proximity.valley.getValue(point) < 0.85 &&
+    landscape.proximity.coast.getValue(point) < 0.7 &&
     !landscape.isSea(point) &&
     !obstacles.findNearest(point, clearance)
   );

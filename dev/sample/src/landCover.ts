@@ -31,6 +31,7 @@ type Block = { origin: Point; size: number };
 type CoverInputs = {
   landscape: Landscape;
   housing: Raster;
+  surroundings: Circle[];
   meadows: Circle[];
   wetlands: Circle[];
   octaveCount: number;
@@ -38,6 +39,7 @@ type CoverInputs = {
 
 const BLOCK_SIZE_METERS = { min: 2000, max: 16_000 };
 const CELLS_PER_SIDE = 72;
+const EDGE_FADE_METERS = 14_000;
 const PINE_BARRENS: Circle = { center: project([-74.58, 39.72]), radius: 55_000 };
 
 const getWoodNoise = createNoise("woods");
@@ -93,9 +95,10 @@ function traceBlock(block: Block, landscape: Landscape, housing: Raster): OsmFea
   const inputs: CoverInputs = {
     landscape,
     housing,
+    surroundings: sites.map((site) => site.extent),
     meadows: sites.flatMap((site) => site.meadows),
     wetlands: sites.flatMap((site) => site.wetlands),
-    octaveCount: cellSize > 100 ? 3 : 5,
+    octaveCount: cellSize > 100 ? 4 : 5,
   };
   const samples = Array.from({ length: sampleCount ** 2 }, (_, index) =>
     getCoverScores(getPoint(index % sampleCount, Math.floor(index / sampleCount)), inputs),
@@ -123,7 +126,7 @@ function traceBlock(block: Block, landscape: Landscape, housing: Raster): OsmFea
 /** A cover is present where its score is positive. At most one score is positive. */
 function getCoverScores(
   point: Point,
-  { landscape, housing, meadows, wetlands, octaveCount }: CoverInputs,
+  { landscape, housing, surroundings, meadows, wetlands, octaveCount }: CoverInputs,
 ): Record<Cover, number> {
   const { proximity } = landscape;
   const edgeNoise = getEdgeNoise(point, 2300, octaveCount - 1);
@@ -142,14 +145,13 @@ function getCoverScores(
   const wetland = Math.max(tidalMarsh, getCircleScore(wetlands, point) + outlineNoise);
   const clearing = getCircleScore(meadows, point) + outlineNoise;
   const wood =
-    getWoodNoise(point, 6500, octaveCount) -
-    0.24 +
+    getWoodNoise(point, 5200, octaveCount) +
+    getWoodBias(point) +
     0.2 * proximity.valley.getValue(point) -
     0.6 * town +
-    1.1 * preserve +
-    0.7 * smoothStep(PINE_BARRENS.radius, 15_000, getDistance(PINE_BARRENS.center, point)) +
-    0.45 * smoothStep(55_000, 110_000, getFallLineDistance(point));
-  const pasture = Math.min(edgeNoise - 0.25, wood + 0.3, -wood);
+    0.4 * smoothStep(-3, 1, getCircleScore(surroundings, point)) +
+    1.6 * smoothStep(0.7, 1, preserve);
+  const pasture = Math.min(edgeNoise - 0.15, wood + 0.35, -wood);
 
   return {
     residential,
@@ -159,9 +161,33 @@ function getCoverScores(
   };
 }
 
+/** Raises the share of woods in the Pine Barrens and on ridges, and fades it at the region's edge. */
+function getWoodBias(point: Point): number {
+  const inlandDistance = getFallLineDistance(point);
+  const pineBarrens = smoothStep(
+    PINE_BARRENS.radius,
+    15_000,
+    getDistance(PINE_BARRENS.center, point),
+  );
+  const patchiness = getWoodNoise(point, 30_000);
+  // The ridges run parallel to the fall line.
+  const ridges =
+    smoothStep(45_000, 95_000, inlandDistance) *
+    (0.6 + Math.cos(inlandDistance / 3200 + 2 * patchiness));
+  const edgeFade = smoothStep(
+    EDGE_FADE_METERS,
+    0,
+    Math.min(point[0], point[1], REGION_HEIGHT - point[1]),
+  );
+  return (
+    -0.28 + 0.3 * patchiness + 0.95 * pineBarrens + 0.5 * ridges * (1 - edgeFade) - 0.6 * edgeFade
+  );
+}
+
+/** Returns the depth of point inside the nearest circle, in units of 300 m. It is negative outside. */
 function getCircleScore(circles: Circle[], point: Point): number {
   return circles.reduce(
     (score, { center, radius }) => Math.max(score, (radius - getDistance(center, point)) / 300),
-    -1,
+    -Infinity,
   );
 }

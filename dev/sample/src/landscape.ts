@@ -95,7 +95,8 @@ function rasterizeValleys(waterways: Waterway[], sites: Site[]): Raster {
 
 function rasterizeWideRivers(rivers: Waterway[]): Raster {
   const raster = new Raster(100);
-  for (const { line, width = 0 } of rivers) {
+  for (const { line, widths } of rivers) {
+    const width = widths?.[1] ?? 0;
     if (width < WIDE_RIVER_METERS) continue;
     for (const point of line) raster.addCone(point, width / 2 + 200);
   }

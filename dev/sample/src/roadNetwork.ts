@@ -10,6 +10,7 @@ export class RoadNetwork {
   readonly junctions = new PointIndex();
   private readonly roads: Road[] = [];
   private readonly neighbors = new Map<Point, Set<Point>>();
+  private isExcluded: (point: Point) => boolean = () => false;
 
   /** Returns the junction within snapDistance of point, or makes point one. */
   addJunction(point: Point, snapDistance: number): Point {
@@ -22,17 +23,23 @@ export class RoadNetwork {
     return this.neighbors.get(from)?.has(to) ?? false;
   }
 
-  /** Adds a road through junctions, except between those that a road already joins. */
+  /** Keeps every road that is added from now on out of the points for which isExcluded is true. */
+  excludeArea(isExcluded: (point: Point) => boolean): void {
+    this.isExcluded = isExcluded;
+  }
+
+  /** Adds a road through junctions, except where a road already joins them or the area is excluded. */
   addRoad(junctions: Point[], tags: Tags, style: CurveStyle): void {
     const distinctJunctions = [...new Set(junctions)];
     const legs = traceLegs(distinctJunctions, style);
     const runs: Point[][][] = [[]];
     getPairs(distinctJunctions).forEach(([from, to], index) => {
-      if (this.areAdjacent(from, to)) {
+      const leg = getElement(legs, index);
+      if (this.areAdjacent(from, to) || leg.some(this.isExcluded)) {
         runs.push([]);
         return;
       }
-      getElement(runs, -1).push(getElement(legs, index));
+      getElement(runs, -1).push(leg);
       this.neighbors.set(from, (this.neighbors.get(from) ?? new Set<Point>()).add(to));
       this.neighbors.set(to, (this.neighbors.get(to) ?? new Set<Point>()).add(from));
     });

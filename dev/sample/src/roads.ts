@@ -33,6 +33,7 @@ export function createRoads(
 ): { roads: Road[]; junctions: Point[] } {
   const context = { network: new RoadNetwork(), landscape, random: createRandom("roads") };
   for (const site of landscape.sites) addSiteRoads(context, site);
+  context.network.excludeArea((point) => landscape.proximity.preserve.getValue(point) > 0.15);
   for (const highway of highways) addHighway(context, highway);
   addCountyRoads(context);
   addLocalRoads(context);
@@ -47,12 +48,12 @@ function addSiteRoads({ network }: Context, { roadWaypoints, parking, source }: 
   network.junctions.load(roadWaypoints);
   network.addRoad(
     roadWaypoints,
-    { highway: "tertiary", name: source.document.site.road, maxspeed: "35 mph" },
+    { highway: "secondary", name: source.document.site.road, maxspeed: "35 mph" },
     { ...DETAILED_STYLE, amplitude: 12 },
   );
   network.addRoad(
     [findNearestPoint(roadWaypoints, parking), parking],
-    { highway: "service" },
+    { highway: "service", name: "Preserve Drive" },
     { spacing: 10, amplitude: 14, wavelength: 120 },
   );
 }
@@ -88,7 +89,7 @@ function addCountyRoads(context: Context): void {
     const destination = findNearestTown(landscape.towns, getElement(chain, -1)).name;
     const name = `${destination} ${pickElement(random, ["Road", "Road", "Pike"])}`;
     const tags: Road["tags"] =
-      chain.length > 4
+      chain.length > 2
         ? {
             highway: "secondary",
             name,
@@ -117,8 +118,9 @@ function addLocalRoads(context: Context): void {
   );
   for (const chain of chainEdges(edges)) {
     const isInTown = landscape.proximity.town.getValue(getElement(chain, 0)) > 0.5;
+    const minorClass = isInTown ? "residential" : "unclassified";
     const tags = {
-      highway: isInTown ? "residential" : "unclassified",
+      highway: chain.length > 4 ? "tertiary" : minorClass,
       name: createRoadName(random),
     };
     network.addRoad(chain, tags, getRoadStyle(landscape, chain));
@@ -147,7 +149,7 @@ function isBuildable(landscape: Landscape, point: Point): boolean {
   return !isWater(landscape, point) && landscape.proximity.preserve.getValue(point) === 0;
 }
 
-/** A road never enters a preserve, and crosses narrow water with bridgeProbability. */
+/** Returns whether a road may follow edge. It crosses narrow water with bridgeProbability. */
 function isPassable(
   { landscape, random }: Context,
   edge: Edge,
@@ -155,7 +157,6 @@ function isPassable(
 ): boolean {
   const spacing = 100;
   const points = densifyLine(edge, spacing);
-  if (points.some((point) => landscape.proximity.preserve.getValue(point) > 0.1)) return false;
   const bridgeLength = points.filter((point) => isWater(landscape, point)).length * spacing;
   return bridgeLength === 0 || (bridgeLength <= MAX_BRIDGE_METERS && random() < bridgeProbability);
 }

@@ -9,8 +9,13 @@ import { isNearSite, type Site } from "./sites";
 import type { RegionSource } from "./sources";
 import { resolveWaypoint, type Town } from "./towns";
 
-/** line runs from the source to the mouth. Without a width, the waterway has no banks. */
-export type Waterway = { kind: "river" | "stream"; name?: string; line: Point[]; width?: number };
+/** line runs from the source to the mouth. Without widths, the waterway has no banks. */
+export type Waterway = {
+  kind: "river" | "stream";
+  name?: string;
+  line: Point[];
+  widths?: [source: number, mouth: number];
+};
 
 const STREAM_STYLE = { spacing: 90, amplitude: 330, wavelength: 1500 };
 const SOURCE_SPACING_METERS = 4500;
@@ -21,7 +26,7 @@ export function traceRivers(region: RegionSource, towns: Town[]): Waterway[] {
   return region.rivers.map(({ name, width, through }) => ({
     kind: "river",
     name,
-    width,
+    widths: [width / 8, width],
     line: traceCurve(
       through.map((waypoint) => resolveWaypoint(waypoint, towns)),
       { spacing: 120, amplitude: 750, wavelength: 3400 + width * 5 },
@@ -38,8 +43,8 @@ export function traceSiteStreams(site: Site, waterPoints: Point[]): Waterway[] {
     spacing: 40,
   });
   return [
-    { kind: "stream", name, line: site.creek, width: site.creekWidth * 1.6 },
-    { kind: "stream", name, line: continuation },
+    { kind: "stream", name, line: site.creek, widths: [site.creekWidth / 5, site.creekWidth] },
+    { kind: "stream", name, line: continuation, widths: [site.creekWidth, site.creekWidth * 1.3] },
     ...site.branches.map((line): Waterway => ({ kind: "stream", line })),
   ];
 }
@@ -73,16 +78,16 @@ export function growTributaries(
   return tributaries;
 }
 
-export function createWaterwayFeatures({ kind, name, line, width }: Waterway): OsmFeature[] {
+export function createWaterwayFeatures({ kind, name, line, widths }: Waterway): OsmFeature[] {
   const centerline: OsmFeature = {
     type: "line",
     tags: { waterway: kind, ...createNameTag(name) },
     points: line,
   };
-  if (width === undefined) return [centerline];
+  if (!widths) return [centerline];
   return [
     centerline,
-    { type: "area", tags: { natural: "water", water: "river" }, rings: [traceBanks(line, width)] },
+    { type: "area", tags: { natural: "water", water: "river" }, rings: [traceBanks(line, widths)] },
   ];
 }
 

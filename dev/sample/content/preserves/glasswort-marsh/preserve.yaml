@@ -52,7 +52,7 @@ trails:
     difficulty: easy
     surface: Boardwalk
 site:
-  center: [39.275, -75.085]
+  center: [39.289, -75.085]
   acres: 388
   layout: marsh
   hillHeight: 5
