@@ -1,8 +1,6 @@
 import type { LatLng, MapViewProps, Viewport } from "@sassafras/map";
 import type { DeviceControls } from "@sassafras/stand-ins/createStandIns";
-
-/** The localStorage key of the device settings, which survive a restart as a phone's do. */
-export const DEVICE_SETTINGS_KEY = "device-settings";
+import type { DeviceSettings } from "@sassafras/stand-ins/deviceState";
 
 export interface VisibleMap {
   props: MapViewProps;
@@ -25,5 +23,7 @@ declare global {
     previewBridge?: PreviewBridge;
     /** Set by Playwright before the page loads, so that one export serves every backend. */
     previewApiBaseUrl?: string;
+    /** Set by Playwright: the device's settings at the first launch. */
+    previewInitialSettings?: Partial<DeviceSettings>;
   }
 }

@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 import type { LocationFix } from "@sassafras/app/src/adapters/types";
 import type { LatLng } from "@sassafras/map";
-import { DEVICE_SETTINGS_KEY } from "@sassafras/preview/src/bridge";
+import type {} from "@sassafras/preview/src/bridge";
 import type { DeviceSettings, DeviceState } from "@sassafras/stand-ins/deviceState";
 
 /** Sets the simulated phone's sensors and settings, and reads what the app requested from it. */
@@ -20,8 +20,8 @@ export class DeviceDriver {
   async installSettings(): Promise<void> {
     if (!this.initialSettings) return;
     await this.page.addInitScript(
-      ({ key, json }) => localStorage.setItem(key, localStorage.getItem(key) ?? json),
-      { key: DEVICE_SETTINGS_KEY, json: JSON.stringify(this.initialSettings) },
+      (settings) => void (window.previewInitialSettings = settings),
+      this.initialSettings,
     );
     this.initialSettings = null;
   }

@@ -11,7 +11,6 @@ import {
 import { createImagePickerStandIn } from "@sassafras/stand-ins/images";
 
 import { getApiBaseUrl } from "../addresses";
-import { DEVICE_SETTINGS_KEY } from "../bridge";
 import { createBrowserMap } from "../map/createBrowserMap";
 import { BrowserDatePicker } from "./BrowserDatePicker";
 import { canvasImageProcessor, chooseImageFiles } from "./browserImages";
@@ -21,11 +20,13 @@ import { enforceOfflineMode } from "./offlineMode";
 /** West Chester, Pennsylvania, near several of the sample's preserves. */
 const FIRST_RUN_SETTINGS: Partial<DeviceSettings> = { position: { lat: 39.9607, lng: -75.6055 } };
 
+/** The localStorage key of the device settings, which survive a restart as a phone's do. */
+const DEVICE_SETTINGS_KEY = "device-settings";
 const FIX_INTERVAL_MS = 1000;
 
 function loadSettings(): Partial<DeviceSettings> {
   const json = localStorage.getItem(DEVICE_SETTINGS_KEY);
-  return json ? JSON.parse(json) : FIRST_RUN_SETTINGS;
+  return json ? JSON.parse(json) : (window.previewInitialSettings ?? FIRST_RUN_SETTINGS);
 }
 
 function persistSettings(device: DeviceStore): void {
