@@ -122,16 +122,29 @@ func (s *Store) insertRegistration(tx *gorm.DB, userID uuid.UUID, request Regist
 		State:     state,
 		CreatedAt: now,
 	}
-	if err := tx.Create(&registration).Error; err != nil {
-		return Registration{}, err
-	}
 	if state == contract.RegistrationStateWaitlisted {
-		return registration, nil
+		err = tx.Create(&registration).Error
+	} else {
+		registration.Number, err = insertConfirmedRegistration(tx, registration)
 	}
-	if err := addSeatsTaken(tx, &event, registration.PartySize); err != nil {
-		return Registration{}, err
-	}
-	return registration, insertEmail(tx, EmailConfirmation, registration.Number)
+	return registration, err
+}
+
+// insertConfirmedRegistration also takes the seats and adds the email, and returns the new number.
+// It is one statement, because each round trip under the event's lock delays every other registrant.
+func insertConfirmedRegistration(tx *gorm.DB, registration Registration) (number int64, err error) {
+	err = tx.Raw(`
+		WITH registration AS (
+			INSERT INTO registrations (id, user_id, event_id, party_size, phone, notes, state, created_at)
+			VALUES (?, ?, ?, ?, ?, ?, ?, ?) RETURNING number, event_id, party_size
+		), seats AS (
+			UPDATE events SET seats_taken = seats_taken + party_size FROM registration WHERE id = event_id
+		)
+		INSERT INTO outbox_emails (kind, registration_number) SELECT ?, number FROM registration
+		RETURNING registration_number`,
+		registration.ID, registration.UserID, registration.EventID, registration.PartySize, registration.Phone,
+		registration.Notes, registration.State, registration.CreatedAt, EmailConfirmation).Scan(&number).Error
+	return number, err
 }
 
 func selectInitialState(event Event, request RegistrationRequest, now time.Time) (contract.RegistrationState, error) {

@@ -2,6 +2,7 @@ package servicetest
 
 import (
 	"io"
+	"log"
 	"net"
 	"regexp"
 	"slices"
@@ -38,6 +39,8 @@ func StartSMTPServer(t testing.TB) *SMTPServer {
 	server := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) {
 		return &smtpSession{server: s}, nil
 	}))
+	// Tests kill servers in the middle of a delivery, and each reset would be printed.
+	server.ErrorLog = log.New(io.Discard, "", 0)
 	// Serve returns only when the cleanup closes the listener.
 	go func() { _ = server.Serve(listener) }()
 	t.Cleanup(func() { server.Close() })
