@@ -21,10 +21,14 @@ export function startMetro(port: number, lanAddress: string, apiPort: number): P
   });
 }
 
-export function startPreview(port: number, apiUrl: string, mailSinkUrl: string): Promise<Service> {
+export function startPreview(
+  port: number,
+  apiPort: number,
+  mailSinkPort: number,
+): Promise<Service> {
   return startExpo("preview", "dev/preview", ["--web", "--localhost"], port, {
-    EXPO_PUBLIC_API_BASE_URL: apiUrl,
-    EXPO_PUBLIC_MAIL_SINK_URL: mailSinkUrl,
+    EXPO_PUBLIC_API_BASE_URL: `http://127.0.0.1:${apiPort}`,
+    EXPO_PUBLIC_MAIL_SINK_URL: `http://127.0.0.1:${mailSinkPort}`,
   });
 }
 

@@ -40,19 +40,22 @@ async function runDevelopment(cleanup: CleanupStack): Promise<void> {
     JWT_SECRET: readOrCreateJwtSecret(),
     ALLOWED_ORIGINS: `${previewUrl},http://127.0.0.1:${previewPort}`,
   };
-  const backend = await runStep(
-    "Migrating the database, publishing the sample and starting the server",
+  const backendOptions = {
+    sample,
+    directory: DEVELOPMENT_DIRECTORY,
+    host: "0.0.0.0",
+    port: apiPort,
+    mailSink,
+    env,
+  };
+  const [backend, ...bundlers] = await runStep(
+    "Publishing the sample, and starting the server, Metro and the preview",
     () =>
-      startBackend(
-        { sample, directory: DEVELOPMENT_DIRECTORY, host: "0.0.0.0", port: apiPort, mailSink, env },
-        cleanup,
-      ),
-  );
-  const bundlers = await runStep("Starting Metro and the browser preview", () =>
-    Promise.all([
-      startMetro(metroPort, lanAddress, apiPort),
-      startPreview(previewPort, backend.apiUrl, backend.mailSinkUrl),
-    ]),
+      Promise.all([
+        startBackend(backendOptions, cleanup),
+        startMetro(metroPort, lanAddress, apiPort),
+        startPreview(previewPort, apiPort, mailSink.httpPort),
+      ]),
   );
   for (const bundler of bundlers) cleanup.add(bundler.stop);
 
