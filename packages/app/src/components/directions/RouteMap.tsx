@@ -2,7 +2,7 @@ import type { MapHandle, MapLine, MapMarker } from "@sassafras/map";
 import type { RouteStep } from "@sassafras/shared/api";
 import { getBounds } from "@sassafras/shared/geo/bounds";
 import type { LatLng } from "@sassafras/shared/geo/distance";
-import { useEffect, useMemo, useRef, type ReactElement } from "react";
+import { useLayoutEffect, useMemo, useRef, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useRegionTiles } from "../../hooks/useTiles";
@@ -73,7 +73,7 @@ export function RouteMap({
     [parking, selectedStep],
   );
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (selectedStep) map.current?.centerOn(selectedStep, STEP_ZOOM);
     else map.current?.fitBounds(bounds, ROUTE_PADDING);
   }, [selectedStep, bounds]);

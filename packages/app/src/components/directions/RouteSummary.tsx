@@ -32,7 +32,7 @@ export const RouteSummary = memo(function RouteSummary({
       </Text>
       <StatRow
         stats={[
-          { value: duration, label: "no traffic" },
+          { value: duration, label: "drive" },
           { value: distance, label: "distance" },
           { value: formatTime(arrival), label: "arrival" },
         ]}
