@@ -1,6 +1,5 @@
 import type { PointOfInterest, PreserveBundle, Trail } from "@sassafras/shared/api";
 import { getTrailModel } from "@sassafras/shared/trails/trailModel";
-import { StatusBar } from "expo-status-bar";
 import { type ReactElement, useCallback, useState } from "react";
 import { View } from "react-native";
 
@@ -16,8 +15,8 @@ import { TrailMapCanvas } from "../components/trailMap/TrailMapCanvas";
 import { WhereAmISheet } from "../components/trailMap/WhereAmISheet";
 import { getOverviewBounds, getTrailBounds } from "../domain/trailBounds";
 import { useClosures } from "../hooks/useClosures";
-import { useIsScreenActive } from "../hooks/useIsScreenActive";
 import { useKeepScreenOn } from "../hooks/useKeepScreenOn";
+import { useOverlayStatusBar } from "../hooks/useOverlayStatusBar";
 import { useTrailMapCamera } from "../hooks/useTrailMapCamera";
 import { useTrailMapLayout } from "../hooks/useTrailMapLayout";
 import { useTrailPosition } from "../hooks/useTrailPosition";
@@ -34,7 +33,7 @@ interface TrailMapScreenProps {
 
 export function TrailMapScreen({ bundle, initialTrailId }: TrailMapScreenProps): ReactElement {
   const styles = useStyles();
-  const isScreenActive = useIsScreenActive();
+  useOverlayStatusBar("dark");
   const model = getTrailModel(bundle);
   const preserveId = bundle.preserve.id;
 
@@ -134,8 +133,6 @@ export function TrailMapScreen({ bundle, initialTrailId }: TrailMapScreenProps):
 
   return (
     <View style={styles.screen}>
-      {/* The tiles are light in both themes. */}
-      {isScreenActive && <StatusBar style="dark" />}
       <TrailMapCanvas
         mapRef={mapRef}
         model={model}

@@ -1,23 +1,16 @@
-import type { Difficulty, PreserveBundle } from "@sassafras/shared/api";
-import { getClosures } from "@sassafras/shared/trails/notices";
-import { formatMiles } from "@sassafras/shared/units/format";
+import type { PreserveBundle } from "@sassafras/shared/api";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { useCurrentTime } from "../../hooks/useCurrentTime";
-import { useNotices } from "../../stores/feedStore";
-import { Blaze, ListRow, Pill, Section } from "../ui";
-
-const DIFFICULTY_LABELS: Record<Difficulty, string> = {
-  easy: "Easy",
-  moderate: "Moderate",
-  hard: "Hard",
-};
+import { DIFFICULTY_LABELS, formatTrailLength } from "../../domain/trailText";
+import { useClosures } from "../../hooks/useClosures";
+import { TrailBlaze } from "../trailMap/TrailBlaze";
+import { ListRow, Pill, Section } from "../ui";
 
 export function TrailSection({ bundle }: { bundle: PreserveBundle }): ReactElement | null {
   const { preserve, trails } = bundle;
-  const { closedTrailIds } = getClosures(useNotices(), preserve.id, useCurrentTime());
+  const { closedTrailIds } = useClosures(preserve.id);
   if (trails.length === 0) return null;
 
   return (
@@ -26,13 +19,11 @@ export function TrailSection({ bundle }: { bundle: PreserveBundle }): ReactEleme
         {trails.map((trail, index) => (
           <ListRow
             key={trail.id}
-            leading={<Blaze blaze={trail.blaze} colorHex={trail.colorHex} size={30} />}
+            leading={
+              <TrailBlaze trail={trail} isClosed={closedTrailIds.includes(trail.id)} size={30} />
+            }
             title={trail.name}
-            subtitle={[
-              formatMiles(trail.lengthKm * 1000),
-              DIFFICULTY_LABELS[trail.difficulty],
-              trail.surface,
-            ]
+            subtitle={[formatTrailLength(trail), DIFFICULTY_LABELS[trail.difficulty], trail.surface]
               .filter(Boolean)
               .join(" · ")}
             trailing={

@@ -9,10 +9,9 @@ import { formatFeet, formatShortDistance } from "@sassafras/shared/units/format"
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { getAdapters } from "../../adapters/registry";
 import { findTrail, formatAge, formatNearestTrail } from "../../domain/guidanceText";
 import { useCurrentTime } from "../../hooks/useCurrentTime";
-import { showToast } from "../../services/prompts";
+import { openLink } from "../../services/links";
 import { spacing } from "../../theme";
 import { Banner, Button, Card, ModalSheet, SectionLabel, Text } from "../ui";
 
@@ -100,12 +99,6 @@ function PositionDetails({ model, position }: WhereAmIProps): ReactElement {
   );
 }
 
-function openEmergencyCall(): void {
-  getAdapters()
-    .linking.openUrl("tel:911")
-    .catch(() => showToast("This device cannot make calls."));
-}
-
 /** The position in large type, to read to a dispatcher. */
 export function WhereAmISheet({
   model,
@@ -127,7 +120,7 @@ export function WhereAmISheet({
         label="Call 911"
         icon="call"
         variant="danger"
-        onPress={openEmergencyCall}
+        onPress={() => openLink("tel:911")}
         style={styles.call}
       />
     </ModalSheet>
