@@ -109,6 +109,12 @@ test("offline, a walk strays, is guided around a closed trail and becomes a visi
     await expect(page.getByText("You are off the trail.")).toBeHidden();
   });
 
+  await test.step("a fix older than 30 s shows its age", async () => {
+    await device.setState({ position: null });
+    await page.clock.fastForward(35_000);
+    await expect(page.getByText(/Your position is from \d+ s ago/)).toBeVisible();
+  });
+
   await test.step("the visit has the trail walked, the track and its GPX", async () => {
     await pressButton(page, "Finish walk");
     await pressButton(page, "Finish");

@@ -1,7 +1,6 @@
 import type { Preserve } from "@sassafras/shared/api";
 import { getDistanceMeters } from "@sassafras/shared/geo/distance";
 import { OUTSIDE_PRESERVE_METERS } from "@sassafras/shared/trails/boundary";
-import { MAX_FIX_AGE_MS } from "@sassafras/shared/trails/fixFilter";
 import type { TrackingState } from "@sassafras/shared/trails/tracking";
 import { formatMiles } from "@sassafras/shared/units/format";
 import { router } from "expo-router";
@@ -9,7 +8,7 @@ import type { ReactElement } from "react";
 
 import { getAdapters } from "../../adapters/registry";
 import { formatAge } from "../../domain/guidanceText";
-import { useCurrentTime } from "../../hooks/useCurrentTime";
+import { useStaleFixAge } from "../../hooks/useStaleFixAge";
 import { showToast } from "../../services/prompts";
 import type { LocationState } from "../../stores/locationStore";
 import type { BannerProps } from "../ui";
@@ -48,7 +47,10 @@ function describeMissingAccess({
   }
 }
 
-function describePosition(props: PositionBannerProps, now: Date): BannerProps | undefined {
+function describePosition(
+  props: PositionBannerProps,
+  staleAgeMs: number | undefined,
+): BannerProps | undefined {
   const { preserve, location, tracking } = props;
   const { position, isInaccurate } = tracking;
   if (isInaccurate && location.isApproximate) {
@@ -66,12 +68,11 @@ function describePosition(props: PositionBannerProps, now: Date): BannerProps | 
       : { title: "Finding your position…" };
   }
 
-  const ageMs = now.getTime() - position.receivedAt;
-  if (ageMs > MAX_FIX_AGE_MS) {
+  if (staleAgeMs !== undefined) {
     return {
       tone: "warning",
       title: location.status === "unavailable" ? "Position unavailable" : "No GPS signal.",
-      message: `Your position is from ${formatAge(ageMs)} ago.`,
+      message: `Your position is from ${formatAge(staleAgeMs)} ago.`,
     };
   }
   if (position.metersOutside <= OUTSIDE_PRESERVE_METERS) return undefined;
@@ -87,7 +88,7 @@ function describePosition(props: PositionBannerProps, now: Date): BannerProps | 
 
 /** Says why the dot is missing, old or off the map. */
 export function PositionBanner(props: PositionBannerProps): ReactElement | null {
-  const now = useCurrentTime(1000);
-  const banner = describeMissingAccess(props.location) ?? describePosition(props, now);
+  const staleAgeMs = useStaleFixAge(props.tracking.position?.receivedAt);
+  const banner = describeMissingAccess(props.location) ?? describePosition(props, staleAgeMs);
   return banner ? <MapBanner icon="locate-outline" {...banner} /> : null;
 }

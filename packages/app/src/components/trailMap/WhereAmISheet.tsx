@@ -1,5 +1,4 @@
 import { getDistanceMeters, type LatLng } from "@sassafras/shared/geo/distance";
-import { MAX_FIX_AGE_MS } from "@sassafras/shared/trails/fixFilter";
 import { findNearestOpenTrail } from "@sassafras/shared/trails/nearestTrail";
 import { findNearestLot } from "@sassafras/shared/trails/parking";
 import { toPosition } from "@sassafras/shared/trails/position";
@@ -10,7 +9,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { findTrail, formatAge, formatNearestTrail } from "../../domain/guidanceText";
-import { useCurrentTime } from "../../hooks/useCurrentTime";
+import { useStaleFixAge } from "../../hooks/useStaleFixAge";
 import { openLink } from "../../services/links";
 import { spacing } from "../../theme";
 import { Banner, Button, Card, ModalSheet, SectionLabel, Text } from "../ui";
@@ -73,7 +72,7 @@ function describeSurroundings(
 }
 
 function PositionDetails({ model, position }: WhereAmIProps): ReactElement {
-  const now = useCurrentTime(1000);
+  const staleAgeMs = useStaleFixAge(position?.receivedAt);
   if (!position) {
     const { parkingLat, parkingLng } = model.bundle.preserve;
     return (
@@ -84,11 +83,10 @@ function PositionDetails({ model, position }: WhereAmIProps): ReactElement {
       />
     );
   }
-  const ageMs = now.getTime() - position.receivedAt;
   return (
     <>
-      {ageMs > MAX_FIX_AGE_MS && (
-        <Banner tone="warning" message={`This position is from ${formatAge(ageMs)} ago.`} />
+      {staleAgeMs !== undefined && (
+        <Banner tone="warning" message={`This position is from ${formatAge(staleAgeMs)} ago.`} />
       )}
       <Coordinates position={position.fix} />
       <Text color="textSecondary">
