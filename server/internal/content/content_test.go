@@ -127,7 +127,7 @@ func TestFileNamesMatchAsOnWindowsAndMacOS(t *testing.T) {
 }
 
 func TestAPathCannotLeaveItsDirectory(t *testing.T) {
-	for _, path := range []string{"../../organization.yaml", `..\other\trails.geojson`, "/trails.geojson", `C:\GIS\trails.geojson`} {
+	for _, path := range []string{"../../organization.yaml", `..\fox-run\trails.geojson`, "/trails.geojson", `C:\GIS\trails.geojson`} {
 		t.Run(path, func(t *testing.T) {
 			directory := contenttest.NewDirectory(t)
 			directory.Replace(contenttest.SettingsPath, "trails.geojson", path)

@@ -8,8 +8,7 @@ import (
 	"strings"
 	"sync"
 	"time"
-	// Windows has no time zone database.
-	_ "time/tzdata"
+	_ "time/tzdata" // Windows has no time zone database.
 )
 
 var loadLocation = sync.OnceValues(func() (*time.Location, error) { return time.LoadLocation("America/New_York") })

@@ -36,7 +36,7 @@ func TestToSlugDropsAccentsAndApostrophes(t *testing.T) {
 func TestFindNearestTellsAMisspellingFromAnotherWord(t *testing.T) {
 	candidates := []string{"summary", "activities"}
 
-	nearest, isSimilar := text.FindNearest("Activites", candidates)
+	nearest, isSimilar := text.FindNearest("Activitiez", candidates)
 	_, isOtherSimilar := text.FindNearest("owner", candidates)
 
 	require.Equal(t, "activities", nearest)

@@ -18,7 +18,7 @@ const (
 	// that run together.
 	JoinToleranceMeters = 3.0
 	// SimplifyToleranceMeters is the largest error that simplification adds to published geometry.
-	SimplifyToleranceMeters = 0.5
+	SimplifyToleranceMeters = 0.9
 	// NoTrail is the TrailIndex of an unblazed path.
 	NoTrail = -1
 
