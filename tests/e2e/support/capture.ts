@@ -9,6 +9,7 @@ import { REPOSITORY_DIRECTORY } from "./previewExport";
 const SETTLE_TIMEOUT_MS = 4000;
 const LARGE_SCREEN = { width: 390, height: 844 };
 const SMALL_SCREEN = { width: 320, height: 568 };
+const CONTACT_SHEET_SIZE = { width: 1500, height: 900 };
 
 /** Ordered so that each step changes only the size or the color scheme. */
 const ALL_VARIANTS = [
@@ -62,13 +63,13 @@ async function findViolations(page: Page): Promise<string[]> {
 
 async function writeContactSheet(page: Page, imagePaths: string[], filePath: string) {
   const images = await Promise.all(imagePaths.map((imagePath) => readFile(imagePath, "base64")));
-  const sheet = await page.context().browser()!.newPage({ deviceScaleFactor: 1 });
+  const sheet = await page.context().browser()!.newPage({ viewport: CONTACT_SHEET_SIZE });
   const tags = images.map(
     (data, index) =>
       `<img width="${VARIANTS[index]!.size.width}" src="data:image/png;base64,${data}">`,
   );
   await sheet.setContent(
-    `<body style="display:flex;align-items:start;gap:12px;width:max-content;margin:0;padding:12px;background:#888">${tags.join("")}`,
+    `<!doctype html><body style="display:flex;align-items:start;gap:12px;width:max-content;margin:0;padding:12px;background:#888">${tags.join("")}`,
   );
   await sheet.locator("body").screenshot({ path: filePath });
   await sheet.close();

@@ -7,7 +7,11 @@ import {
   useState,
 } from "react";
 import { type LayoutChangeEvent, Platform, StyleSheet, View } from "react-native";
-import MapView, { type MapViewProps as NativeProps, type Region } from "react-native-maps";
+import MapView, {
+  type Details,
+  type MapViewProps as NativeProps,
+  type Region,
+} from "react-native-maps";
 
 import { getCameraForBounds, type Size } from "../camera";
 import { CameraController } from "../cameraController";
@@ -87,8 +91,10 @@ export function NativeMapView({ ref, ...props }: MapViewProps): ReactElement {
     props.onPan?.();
   }
 
-  function handleRegionChangeComplete(region: Region): void {
+  function handleRegionChangeComplete(region: Region, details?: Details): void {
     isDraggingRef.current = false;
+    // A pinch or a double tap is a gesture without a drag.
+    if (details?.isGesture) camera.reportGesture();
     if (size) camera.reportCameraAtRest(toCamera(region, size));
   }
 
