@@ -1,4 +1,3 @@
-import type { Page } from "@playwright/test";
 import { toPosition } from "@sassafras/shared/trails/position";
 
 import { expect, test } from "../support/fixtures";
@@ -8,13 +7,11 @@ import {
   getTimeToday,
   getTrailLine,
   HERON_RUN_MAP,
+  pressButton,
   ruler,
   waitForOffTrailWarning,
   walkAlong,
 } from "../support/trails";
-
-const pressButton = (page: Page, name: string | RegExp) =>
-  page.getByRole("button", { name, exact: true }).click();
 
 test("acceptance check 4: the trail map works offline after a restart", async ({
   app,

@@ -1,25 +1,23 @@
 import { appendFile, readFile, writeFile } from "node:fs/promises";
 import path from "node:path";
 
-import type { Page } from "@playwright/test";
 import { toLatLng } from "@sassafras/shared/geo/bounds";
 import { getEasternDate } from "@sassafras/shared/time/easternTime";
 import { getSunTimes } from "@sassafras/shared/time/sun";
 
 import { expect, test } from "../support/fixtures";
 import {
+  expandSheet,
   fetchBundle,
   getPointAlong,
   getTimeToday,
   getTrailLine,
   HERON_RUN_MAP,
+  pressButton,
   ruler,
   waitForOffTrailWarning,
   walkAlong,
 } from "../support/trails";
-
-const pressButton = (page: Page, name: string | RegExp) =>
-  page.getByRole("button", { name, exact: true }).click();
 
 test.use({ deviceSettings: { heading: { degrees: 250, isReliable: true } } });
 
@@ -28,7 +26,7 @@ test("legend and trails", async ({ app, backend, capture, device, map, page }) =
   await page.clock.install({ time: getTimeToday("17:00") });
   await device.moveTo(getPointAlong(ridge, 900));
   await app.open(HERON_RUN_MAP);
-  await pressButton(page, "Show more");
+  await expandSheet(page);
   await pressButton(page, /^Download for offline/);
   await expect(page.getByRole("button", { name: "Saved offline" })).toBeVisible();
   await app.restart();
@@ -44,12 +42,12 @@ test("legend and trails", async ({ app, backend, capture, device, map, page }) =
   await pressButton(page, /^Ridge Trail,/);
   await capture("trail-selected");
   await pressButton(page, "Back to legend");
-  await pressButton(page, "Show more");
+  await expandSheet(page);
   await capture("legend-expanded");
   await pressButton(page, "Ledge Trail, Closed");
   await capture("trail-closed");
   await pressButton(page, "Back to legend");
-  await pressButton(page, "Show more");
+  await expandSheet(page);
   await pressButton(page, /^Lookout Ledge/);
   await capture("place");
   await pressButton(page, "Where am I");

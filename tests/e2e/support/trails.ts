@@ -13,6 +13,16 @@ export const ruler = new CheapRuler(39.9, "meters");
 const STEP_METERS = 40;
 const STEP_MS = 25_000;
 
+export function pressButton(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole("button", { name, exact: true }).click();
+}
+
+/** Waits for the sheet to stop, since a click before then would scroll the whole page. */
+export async function expandSheet(page: Page): Promise<void> {
+  await pressButton(page, "Show more");
+  await page.getByRole("button", { name: "Show less" }).hover();
+}
+
 export async function fetchBundle(apiUrl: string, preserveId: string): Promise<PreserveBundle> {
   const response = await fetch(`${apiUrl}/feed/preserves/${preserveId}.json`);
   return (await response.json()) as PreserveBundle;

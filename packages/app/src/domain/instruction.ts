@@ -10,6 +10,7 @@ import { formatShortDistance } from "@sassafras/shared/units/format";
 
 import { findTrail, formatDirection, formatManeuver } from "./guidanceText";
 
+const NO_BREAK_SPACE = "\u00a0";
 /** Nearer than this, the user counts as on the route. */
 const ON_ROUTE_METERS = 30;
 /** A shorter straight line at the end of a route only crosses the lot. */
@@ -60,7 +61,7 @@ function getTrailInstruction(
   }
   const turn = formatManeuver(maneuver, trails);
   return {
-    text: `${turn}, ${formatShortDistance(maneuver.distanceMeters)}`,
+    text: `${turn}, ${formatShortDistance(maneuver.distanceMeters).replace(" ", NO_BREAK_SPACE)}`,
     announcement: turn,
     symbol: { kind: "turn", direction: maneuver.direction },
     trail: findTrail(trails, maneuver.trailId),

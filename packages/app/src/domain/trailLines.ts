@@ -18,9 +18,12 @@ const SELECTED_TRAIL_WIDTH = 6;
 const CASING_MARGIN = 2.5;
 const EDGE_MARGIN = 4;
 /** Leaves a white stripe between lanes, which separates them without color. */
-export const LANE_SPACING = 5;
+const LANE_SPACING = 5;
+/** At smaller scales the trails are drawn narrower, or those of a large park would merge. */
+const SMALL_SCALE_METERS_PER_POINT = 12;
+const SMALL_SCALE_WIDTH_RATIO = 0.65;
 
-export const PATH_STROKE: Stroke = { color: trailMapColors.path, width: 1.5 };
+export const PATH_STROKE: Stroke = { color: trailMapColors.path, width: 1.25 };
 export const BOUNDARY_STROKE: Stroke = {
   color: trailMapColors.boundary,
   width: 1.5,
@@ -31,7 +34,12 @@ export const CLOSED_STROKE: Stroke = {
   width: TRAIL_WIDTH,
   dashPattern: [6, 5],
 };
-export const TRACK_STROKE: Stroke = { color: trailMapColors.track, width: 2.5 };
+/** Narrow and dotted, so that the color of the trail under it stays visible. */
+export const TRACK_STROKE: Stroke = {
+  color: trailMapColors.track,
+  width: 2.5,
+  dashPattern: [3, 4],
+};
 const ROUTE_CASING_STROKE: Stroke = { color: trailMapColors.casing, width: 10 };
 const ROUTE_STROKE: Stroke = { color: trailMapColors.route, width: 6 };
 const STRAIGHT_LINE_STROKE: Stroke = { color: trailMapColors.route, width: 3, dashPattern: [4, 6] };
@@ -79,8 +87,9 @@ export function createTrailLines(
   emphasis: TrailEmphasis,
   metersPerPoint: number,
 ): MapLine[] {
+  const widthRatio = metersPerPoint > SMALL_SCALE_METERS_PER_POINT ? SMALL_SCALE_WIDTH_RATIO : 1;
+  const spacingMeters = LANE_SPACING * widthRatio * metersPerPoint;
   const strokes = model.chains.flatMap(({ trailIds, coordinates }, chainIndex) => {
-    const spacingMeters = LANE_SPACING * metersPerPoint;
     const lanes =
       trailIds.length === 1
         ? [coordinates]
@@ -106,7 +115,7 @@ export function createTrailLines(
     ...createOutlines("edge", edgeColor, EDGE_MARGIN),
     ...createOutlines("casing", trailMapColors.casing, CASING_MARGIN),
     ...strokes.map((stroke) => ({ ...stroke, id: `trail-${stroke.id}` })),
-  ];
+  ].map((line) => ({ ...line, width: line.width * widthRatio }));
 }
 
 /** Parts that follow no trail are dashed. */

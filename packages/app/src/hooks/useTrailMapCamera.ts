@@ -2,10 +2,12 @@ import type { Bounds, EdgeInsets, LatLng, MapHandle } from "@sassafras/map";
 import { type RefObject, useEffect, useEffectEvent, useRef, useState } from "react";
 
 import { getRouteBounds } from "../domain/trailBounds";
+import { spacing } from "../theme";
 import type { WalkBack } from "./useWalkBack";
 
 /** Close enough to tell junctions apart. */
 const CLOSE_UP_ZOOM = 16;
+const CONTROLS_HEIGHT = 68;
 
 export type CameraTarget =
   | { kind: "bounds"; bounds: Bounds }
@@ -23,6 +25,16 @@ export interface TrailMapCamera {
   setTarget: (target: CameraTarget) => void;
 }
 
+/** Keeps fitted content clear of the edges, and of the controls above the sheet. */
+function addFitMargins({ top, bottom }: EdgeInsets): EdgeInsets {
+  return {
+    top: top + spacing.md,
+    right: spacing.xl,
+    bottom: bottom + CONTROLS_HEIGHT,
+    left: spacing.xl,
+  };
+}
+
 /** Keeps the camera on its target as the user moves and as the sheet changes height. */
 export function useTrailMapCamera(
   initialBounds: Bounds,
@@ -34,25 +46,26 @@ export function useTrailMapCamera(
   const [target, setTarget] = useState<CameraTarget>({ kind: "bounds", bounds: initialBounds });
   const zoomedTarget = useRef<CameraTarget>(null);
 
+  // A route is fitted again when its lot or the closures change, and not on each fix.
+  const fitTarget = useEffectEvent(() => {
+    const routeBounds =
+      target.kind === "route" && walkBack
+        ? getRouteBounds(walkBack.route, walkBack.from, walkBack.lot)
+        : undefined;
+    const bounds = target.kind === "bounds" ? target.bounds : routeBounds;
+    if (bounds) mapRef.current?.fitBounds(bounds, addFitMargins(padding));
+  });
+  const routeTree = target.kind === "route" ? walkBack?.tree : undefined;
+  useEffect(() => fitTarget(), [target, routeTree, padding.bottom]);
+
   const pointPosition = target.kind === "point" ? target.position : undefined;
   const center = target.kind === "user" ? userPosition : pointPosition;
   useEffect(() => {
-    if (target.kind === "bounds") mapRef.current?.fitBounds(target.bounds, padding);
     if (!center) return;
     // Only the first move to a target sets the zoom, which the user can then change.
     mapRef.current?.centerOn(center, zoomedTarget.current === target ? undefined : CLOSE_UP_ZOOM);
     zoomedTarget.current = target;
-  }, [target, center, padding]);
-
-  // The route is fitted when its destination or its closures change, and not on each fix.
-  const fitRoute = useEffectEvent(() => {
-    if (!walkBack) return;
-    mapRef.current?.fitBounds(getRouteBounds(walkBack.route, walkBack.from, walkBack.lot), padding);
-  });
-  const tree = walkBack?.tree;
-  useEffect(() => {
-    if (target.kind === "route") fitRoute();
-  }, [target, tree, padding]);
+  }, [target, center, padding.bottom]);
 
   return { mapRef, target, setTarget };
 }

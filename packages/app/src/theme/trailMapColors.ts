@@ -7,12 +7,13 @@ export const trailMapColors = {
   edge: "#475569",
   casing: fixedColors.white,
   closed: "#6b7280",
-  path: "#8a734a",
+  path: "#9a845c",
   boundary: "#3f8f5f",
   /** The preserve's area, on a plain ground. */
   preserveFill: "#dce9c9",
   route: fixedColors.ink,
-  track: "#a21caf",
+  track: "#701a75",
+  daylight: "#d97706",
   poi: fixedColors.slate,
   activePoi: fixedColors.green,
 } as const;

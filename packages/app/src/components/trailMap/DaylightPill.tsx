@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import { formatDaylight } from "../../domain/guidanceText";
 import { createThemedStyles, radii, shadows, spacing } from "../../theme";
+import { trailMapColors } from "../../theme/trailMapColors";
 import { Icon, type IconName, Text } from "../ui";
 
 function getIcon(daylight: Daylight): IconName {
@@ -15,7 +16,7 @@ export function DaylightPill({ daylight, now }: { daylight: Daylight; now: Date 
   const styles = useStyles();
   return (
     <View style={styles.pill}>
-      <Icon name={getIcon(daylight)} size={17} color="warning" />
+      <Icon name={getIcon(daylight)} size={17} tint={trailMapColors.daylight} />
       <Text variant="label" maxFontSizeMultiplier={1.5} style={styles.label}>
         {formatDaylight(daylight, now)}
       </Text>

@@ -73,7 +73,7 @@ export function MapKey({
               key={poi.id}
               title={poi.name}
               subtitle={
-                poi.name === POI_KIND_LABELS[poi.kind] ? undefined : POI_KIND_LABELS[poi.kind]
+                poi.name.toLowerCase().includes(poi.kind) ? undefined : POI_KIND_LABELS[poi.kind]
               }
               leading={<PoiSymbol kind={poi.kind} />}
               onPress={() => onSelectPoi(poi)}

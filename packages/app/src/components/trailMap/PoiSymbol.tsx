@@ -54,7 +54,7 @@ export function PoiSymbol({ kind, isActive = false }: PoiSymbolProps): ReactElem
 
 const styles = StyleSheet.create({
   symbol: {
-    width: 24,
+    minWidth: 24,
     height: 24,
     alignItems: "center",
     justifyContent: "center",
@@ -64,6 +64,6 @@ const styles = StyleSheet.create({
     backgroundColor: trailMapColors.poi,
     boxShadow: shadows.raised,
   },
-  active: { width: 30, height: 30, backgroundColor: trailMapColors.activePoi },
+  active: { minWidth: 30, height: 30, backgroundColor: trailMapColors.activePoi },
   letters: { color: fixedColors.white, letterSpacing: -0.4 },
 });

@@ -32,7 +32,7 @@ export function TrackMap({ preserveId, points }: TrackMapProps): ReactElement {
   const lines = useMemo(
     () => [
       ...(bundle ? createBackgroundLines(bundle, zoom) : []),
-      ...createTrackLines(points, { ...TRACK_STROKE, width: 4 }),
+      ...createTrackLines(points, { color: TRACK_STROKE.color, width: 4 }),
     ],
     [bundle, zoom, points],
   );
