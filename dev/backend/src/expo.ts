@@ -7,7 +7,7 @@ import { type Service, startService } from "./service";
 const SHARED_ENVIRONMENT = {
   BROWSER: "none",
   EXPO_NO_TELEMETRY: "1",
-  // The version check is the one step of `expo start` that fails without internet access.
+  // With the version check off, Expo starts without internet access and needs no EXPO_OFFLINE.
   EXPO_NO_DEPENDENCY_VALIDATION: "1",
   // Prevents the download of the DevTools shell, and Bonjour announcements.
   EXPO_UNSTABLE_HEADLESS: "1",

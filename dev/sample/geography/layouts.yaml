@@ -206,7 +206,7 @@ pond:
       pond: P a b c d e f g h a,
       hill: P i j k l d,
       woods: e o p q g,
-      creek: h s r g,
+      creek: P a h s r g,
       spur: l m n d,
     }
   paths: [b j, f p]

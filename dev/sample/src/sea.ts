@@ -7,12 +7,14 @@ import {
   getDistance,
   getPairs,
   interpolatePoint,
+  isInRegion,
+  project,
   type Position,
   REGION_BOUNDS,
 } from "./geometry";
 
 // Tiles at low zooms show far more than the region.
-const MARGIN_DEGREES = 3;
+const MARGIN_DEGREES = 7;
 const MAX_CORNER_DEGREES = 0.003;
 
 /** Returns the real sea around the region, from OpenStreetMap, as MultiPolygon coordinates. */
@@ -42,10 +44,11 @@ export function loadSea(): Position[][][] {
   return clipped.map((rings) => rings.map((ring) => cutCorners(cutCorners(ring))));
 }
 
-/** Applies Chaikin's algorithm: the source is simplified to 100 m, which looks jagged at zoom 13. */
+/** Applies Chaikin's algorithm in the region, since the source's 100 m detail is jagged at zoom 13. */
 function cutCorners(ring: Position[]): Position[] {
   return closeRing(
     getPairs(ring).flatMap(([from, to]) => {
+      if (!isInRegion(project(from)) && !isInRegion(project(to))) return [from];
       const fraction = Math.min(0.25, MAX_CORNER_DEGREES / getDistance(from, to));
       return [interpolatePoint(from, to, fraction), interpolatePoint(to, from, fraction)];
     }),
