@@ -1,5 +1,4 @@
 import type { Visit } from "@sassafras/shared/visits/visit";
-import { StatusBar } from "expo-status-bar";
 import { type ReactElement, useRef, useState } from "react";
 import { FlatList, type LayoutRectangle, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -7,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon, type IconName, Row, Text, Touchable } from "../components/ui";
 import { VisitNotFound } from "../components/visits/VisitNotFound";
 import { VisitPhoto } from "../components/visits/VisitPhoto";
+import { useOverlayStatusBar } from "../hooks/useOverlayStatusBar";
 import { goBack } from "../services/navigation";
 import { sharePhoto } from "../services/photoSharing";
 import { useVisit } from "../stores/visitStore";
@@ -33,6 +33,7 @@ function PhotoViewer({
   visit: Visit;
   initialIndex: number;
 }): ReactElement {
+  useOverlayStatusBar("light");
   const { photos, preserveName } = visit;
   const insets = useSafeAreaInsets();
   const listRef = useRef<FlatList>(null);
@@ -43,7 +44,6 @@ function PhotoViewer({
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
-      <StatusBar style="light" />
       <Row style={styles.bar}>
         <ViewerButton icon="close" label="Close" onPress={goBack} />
         <Text role="heading" variant="rowTitle" numberOfLines={1} isCentered style={styles.label}>
