@@ -47,6 +47,8 @@ export async function startTestServer() {
     const isUnchanged = request.headers["if-none-match"] === etag;
     response.writeHead(isUnchanged ? 304 : 200, { etag }).end(isUnchanged ? undefined : content);
   });
+  // A slow first render must not outlast an idle socket that the next request reuses.
+  server.keepAliveTimeout = 0;
   await new Promise<void>((resolve) => server.listen(0, "127.0.0.1", resolve));
 
   function setJson(path: string, value: unknown) {

@@ -24,7 +24,7 @@ test.beforeEach(async ({ page }) => {
 test("Map home", async ({ app, capture, device, page }) => {
   await device.setState({ position: WEST_CHESTER });
   await app.open();
-  await pressButton(page, "Monarch Point");
+  await pressButton(page, "Teal Landing Preserve");
   await capture("map-card");
   await pressButton(page, "Near me");
   await capture("map-near-me");

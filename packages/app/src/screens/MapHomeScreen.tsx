@@ -57,7 +57,7 @@ export function MapHomeScreen(): ReactElement {
 
   const offerZipSearch = useEffectEvent(() => {
     if (!isScreenActive) return;
-    mapRef.current?.fitBounds(getRegionBounds(preserves), PIN_MARGIN);
+    mapRef.current?.fitBounds(getRegionBounds(preserves));
     zipFieldRef.current?.focus();
   });
   const isDenied = status === "denied";

@@ -7,3 +7,10 @@ export function openLink(url: string): void {
     .linking.openUrl(url)
     .catch(() => showToast("No app on this phone can open that."));
 }
+
+/** Opens the app's page in the phone's settings. */
+export function openSettings(): void {
+  getAdapters()
+    .linking.openSettings()
+    .catch(() => showToast("Settings could not be opened."));
+}

@@ -1,7 +1,7 @@
 import type { PreserveBundle, Species, StateCode } from "../api";
-import { toEasternClock } from "../time/easternTime";
+import { getEasternDate } from "../time/easternTime";
 
-const STATE_NAMES: Record<StateCode, string> = { PA: "Pennsylvania", NJ: "New Jersey" };
+export const STATE_NAMES: Record<StateCode, string> = { PA: "Pennsylvania", NJ: "New Jersey" };
 
 // NatureServe's conservation status ranks.
 const RANK_MEANINGS: Record<string, string> = {
@@ -44,7 +44,7 @@ export function describeRank(rankCode: string, state: StateCode): string {
 }
 
 export function isInSeason(species: Species, now: Date): boolean {
-  return species.seasonMonths.includes(toEasternClock(now).getMonth() + 1);
+  return species.seasonMonths.includes(Number(getEasternDate(now).slice(5, 7)));
 }
 
 function getSpeciesKey({ scientificName, commonName }: Species): string {

@@ -1,7 +1,6 @@
 // The preserves keep America/New_York time whatever the phone's zone. This is the only module that
 // converts between zones. It uses numeric Intl output alone, which Hermes supports without polyfills.
-import { UTCDate } from "@date-fns/utc";
-import { addDays, format } from "date-fns";
+import { format } from "date-fns";
 
 /** A date without a time or a zone, as YYYY-MM-DD. */
 export type CalendarDate = string;
@@ -31,13 +30,14 @@ export function getUtcOffsetMinutes(instant: Date): number {
   return offsetMinutes;
 }
 
-/** A date whose fields, as date-fns reads them, are the Eastern clock's reading at instant. */
-export function toEasternClock(instant: Date): UTCDate {
-  return new UTCDate(instant.getTime() + getUtcOffsetMinutes(instant) * MINUTE_MS);
+/** What the Eastern clock reads at instant, as YYYY-MM-DDTHH:mm. */
+export function getEasternClockReading(instant: Date): string {
+  const clockMs = instant.getTime() + getUtcOffsetMinutes(instant) * MINUTE_MS;
+  return new Date(clockMs).toISOString().slice(0, 16);
 }
 
 export function getEasternDate(instant: Date): CalendarDate {
-  return toEasternClock(instant).toISOString().slice(0, 10);
+  return getEasternClockReading(instant).slice(0, 10);
 }
 
 /** The instant at which the Eastern clock reads minuteOfDay on date. */
@@ -49,7 +49,7 @@ export function getEasternInstant(date: CalendarDate, minuteOfDay: number): Date
 }
 
 export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
-  return addDays(new UTCDate(date), dayCount).toISOString().slice(0, 10);
+  return new Date(Date.parse(date) + dayCount * DAY_MINUTES * MINUTE_MS).toISOString().slice(0, 10);
 }
 
 /** The date on the phone's own calendar. */

@@ -47,3 +47,9 @@ test("a short date names the year only when it is another year", () => {
   expect(formatShortDate(new Date("2027-05-02T12:00:00Z"), now)).toBe("May 2");
   expect(formatShortDate(new Date("2026-05-02T12:00:00Z"), now)).toBe("May 2, 2026");
 });
+
+test("a time that the phone's own clock skips is still shown", () => {
+  setDeviceTimeZone("Europe/London");
+
+  expect(formatTime(new Date("2027-03-28T01:30:00-04:00"))).toBe("1:30 AM ET");
+});

@@ -1,16 +1,19 @@
-import { UTCDate } from "@date-fns/utc";
-import { format } from "date-fns";
+import { format, parseISO } from "date-fns";
 
-import { isDeviceOnEasternTime, toEasternClock, type CalendarDate } from "./easternTime";
+import { isDeviceOnEasternTime, getEasternClockReading, type CalendarDate } from "./easternTime";
 
-/** Formats instant in Eastern time with a date-fns pattern. */
+/** No zone changes its clock on this date, so every time of day exists on it. */
+const DATE_WITHOUT_TRANSITION = "2001-01-10";
+
+/** Formats the Eastern date of instant with a date-fns pattern. Use formatTime for the time. */
 export function formatEastern(instant: Date, pattern: string): string {
-  return format(toEasternClock(instant), pattern);
+  return format(parseISO(getEasternClockReading(instant)), pattern);
 }
 
 /** "7:52 PM", or "7:52 PM ET" on a phone in another zone. */
-export function formatTime(instant: Date, pattern = "h:mm a"): string {
-  const time = formatEastern(instant, pattern);
+export function formatTime(instant: Date): string {
+  const timeOfDay = getEasternClockReading(instant).slice(11);
+  const time = format(parseISO(`${DATE_WITHOUT_TRANSITION}T${timeOfDay}`), "h:mm a");
   return isDeviceOnEasternTime(instant) ? time : `${time} ET`;
 }
 
@@ -22,5 +25,5 @@ export function formatShortDate(instant: Date, now: Date): string {
 
 /** Formats date with a date-fns pattern. The result is the same in every zone. */
 export function formatCalendarDate(date: CalendarDate, pattern: string): string {
-  return format(new UTCDate(date), pattern);
+  return format(parseISO(date), pattern);
 }

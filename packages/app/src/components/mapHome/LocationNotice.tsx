@@ -1,13 +1,10 @@
 import type { ReactElement } from "react";
 
-import { getAdapters } from "../../adapters/registry";
+import { openSettings } from "../../services/links";
 import type { LocationStatus } from "../../stores/locationStore";
 import { Banner, type BannerProps } from "../ui";
 
-const OPEN_SETTINGS = {
-  label: "Settings",
-  onPress: () => void getAdapters().linking.openSettings(),
-};
+const OPEN_SETTINGS = { label: "Settings", onPress: openSettings };
 const SEARCHING: BannerProps = { icon: "locate-outline", title: "Finding your location…" };
 
 const NOTICES: Record<LocationStatus, BannerProps | null> = {

@@ -15,7 +15,7 @@ import { ClusterPin, PreservePin } from "./Pins";
 
 /** Eastern Pennsylvania and southern New Jersey, shown until the feed arrives. */
 const DEFAULT_REGION: Bounds = { south: 39.2, west: -76.2, north: 40.9, east: -74.4 };
-const REGION_MARGIN_METERS = 4000;
+const REGION_MARGIN_METERS = 12_000;
 const INITIAL_ZOOM = 8;
 
 export function getRegionBounds(preserves: readonly Preserve[]): Bounds {
