@@ -34,7 +34,11 @@ export function MarkerOverlay({ map, marker, isTopmost }: MarkerOverlayProps): R
   useEffect(() => overlay.setPosition(toCoordinate(position)), [overlay, position]);
 
   // A phone draws a marker's content as a picture, so the content itself receives no press.
-  const picture = <div aria-hidden>{content}</div>;
+  const picture = (
+    <div className="map-marker-content" aria-hidden>
+      {content}
+    </div>
+  );
   return createPortal(
     onPress ? (
       <button type="button" aria-label={accessibilityLabel} onClick={onPress}>

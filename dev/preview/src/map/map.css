@@ -20,7 +20,7 @@
   pointer-events: auto !important;
 }
 
-.map-marker [aria-hidden] {
+.map-marker-content {
   display: flex;
   width: max-content;
 }
