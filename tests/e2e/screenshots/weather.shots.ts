@@ -50,7 +50,7 @@ test("weather", async ({ app, backend, capture, page }) => {
   await app.open(`/preserves/${preserve.id}`);
   await page
     .getByRole("button", { name: /^Weather, / })
-    .evaluate((strip) => strip.scrollIntoView());
+    .evaluate((strip) => strip.scrollIntoView({ block: "center" }));
   await capture("strip");
   await app.goOnline();
 

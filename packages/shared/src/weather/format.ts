@@ -38,5 +38,5 @@ export function formatNearbyTime(instant: Date, now: Date): string {
 }
 
 export function formatForecastDay(date: CalendarDate, today: CalendarDate): string {
-  return date === today ? "Today" : formatCalendarDate(date, "EEE");
+  return date === today ? "Today" : formatCalendarDate(date, "EEEE");
 }

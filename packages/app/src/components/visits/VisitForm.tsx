@@ -76,17 +76,6 @@ export function VisitForm({
             onChange={(date) => form.setValue("date", date, EDIT_OPTIONS)}
           />
         </FormField>
-        {trailOptions.length > 0 && (
-          <FormField label="Trails walked" hint="Optional">
-            <TrailList
-              trails={trailOptions}
-              selection={{
-                trails: fields.trails,
-                onChange: (trails) => form.setValue("trails", trails, EDIT_OPTIONS),
-              }}
-            />
-          </FormField>
-        )}
         <Controller
           control={form.control}
           name="note"
@@ -106,6 +95,17 @@ export function VisitForm({
           )}
         />
         <PhotosField photos={fields.photos} photoImport={photoImport} onRemove={removePhoto} />
+        {trailOptions.length > 0 && (
+          <FormField label="Trails walked" hint="Optional">
+            <TrailList
+              trails={trailOptions}
+              selection={{
+                trails: fields.trails,
+                onChange: (trails) => form.setValue("trails", trails, EDIT_OPTIONS),
+              }}
+            />
+          </FormField>
+        )}
       </View>
     </Screen>
   );

@@ -50,7 +50,7 @@ export function CurrentConditions({ preserveName, weather }: CurrentConditionsPr
               {formatTemperature(snapshot.tempC)}
             </Text>
           )}
-          <Text variant={snapshot.tempC === null ? "title" : "rowTitle"} style={styles.text}>
+          <Text variant={snapshot.tempC === null ? "name" : "rowTitle"} style={styles.text}>
             {formatCondition(snapshot.condition) || "No current reading"}
           </Text>
         </View>

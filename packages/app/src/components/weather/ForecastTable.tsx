@@ -1,5 +1,4 @@
 import type { DailyForecast } from "@sassafras/shared/api";
-import { formatCalendarDate } from "@sassafras/shared/time/format";
 import { formatForecastDay, formatTemperature } from "@sassafras/shared/weather/format";
 import { formatCondition } from "@sassafras/shared/weather/sky";
 import type { ReactElement } from "react";
@@ -13,8 +12,7 @@ import { GradientFill } from "./GradientFill";
 
 /** Below this width, in points at the default text size, the conditions need the bars' space. */
 const MIN_WIDTH_FOR_BARS = 360;
-const DAY_COLUMN_WIDTH = 46;
-const TEMPERATURE_COLUMN_WIDTH = 32;
+const TEMPERATURE_COLUMN_WIDTH = 36;
 
 export function ForecastTable({
   days,
@@ -41,13 +39,13 @@ export function ForecastTable({
             aria-label={describeDay(day, today)}
             style={styles.row}
           >
-            <Text variant="rowTitle" style={{ minWidth: DAY_COLUMN_WIDTH * fontScale }}>
-              {formatForecastDay(day.date, today)}
-            </Text>
-            <Icon name={sky.icon} size={24} tint={sky.iconOnSurface} />
-            <Text variant="caption" color="textMuted" style={styles.condition}>
-              {formatCondition(day.condition)}
-            </Text>
+            <Icon name={sky.icon} size={26} tint={sky.iconOnSurface} />
+            <View style={styles.description}>
+              <Text variant="rowTitle">{formatForecastDay(day.date, today)}</Text>
+              <Text variant="caption" color="textMuted">
+                {formatCondition(day.condition)}
+              </Text>
+            </View>
             <Text variant="note" color="textMuted" style={temperatureStyle}>
               {formatTemperature(day.minC)}
             </Text>
@@ -91,7 +89,7 @@ function RangeBar({
 
 function describeDay({ date, condition, minC, maxC }: DailyForecast, today: string): string {
   return [
-    date === today ? "Today" : formatCalendarDate(date, "EEEE"),
+    formatForecastDay(date, today),
     formatCondition(condition),
     maxC !== null && `high ${formatTemperature(maxC)}`,
     minC !== null && `low ${formatTemperature(minC)}`,
@@ -103,7 +101,7 @@ function describeDay({ date, condition, minC, maxC }: DailyForecast, today: stri
 const useStyles = createThemedStyles((colors) => ({
   card: { paddingVertical: spacing.xs },
   row: { paddingVertical: spacing.sm },
-  condition: { flex: 1 },
+  description: { flex: 1, marginLeft: spacing.xs },
   temperature: { textAlign: "right", fontVariant: ["tabular-nums"] },
   track: {
     flexDirection: "row",
