@@ -86,7 +86,8 @@ describe("Map home", () => {
     await openApp(phone, "/");
     removeHandler();
 
-    await pressButton("Preserves could not load — Retry");
+    expect(screen.getByText("Preserves could not load — Retry")).toBeOnTheScreen();
+    await pressButton("Retry");
 
     expect(await screen.findByRole("button", { name: "Ash Creek" })).toBeOnTheScreen();
   });

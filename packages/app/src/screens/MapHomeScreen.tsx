@@ -81,6 +81,7 @@ export function MapHomeScreen(): ReactElement {
   const selectPreserve = useCallback((preserveId: string | null) => {
     Keyboard.dismiss();
     if (preserveId) getAdapters().haptics.play("selection");
+    else setIsNearbyRequested(false);
     setSelectedId(preserveId);
   }, []);
 
@@ -120,8 +121,6 @@ export function MapHomeScreen(): ReactElement {
           />
           <OfflinePill />
         </Row>
-        <FeedNotice />
-        {isNearbyRequested && !fix && <LocationNotice status={status} />}
       </View>
       {fix && !isNearbyVisible && (
         <IconButton
@@ -136,6 +135,9 @@ export function MapHomeScreen(): ReactElement {
         onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
         style={styles.footer}
       >
+        {!selectedPreserve &&
+          !isNearbyVisible &&
+          (isNearbyRequested && !fix ? <LocationNotice status={status} /> : <FeedNotice />)}
         {selectedPreserve && <PinCard preserve={selectedPreserve} />}
         {isNearbyVisible && (
           <NearbyPanel

@@ -29,6 +29,8 @@ export type SearchIndex = { bundle: PreserveBundle; fields: SearchField[] }[];
 
 /** Ignores case, accents and punctuation. Each word gets a leading space, to match word starts. */
 function normalizeText(text: string): string {
+  // Most text needs none of the slower steps.
+  if (/^[a-z0-9 ]*$/i.test(text)) return ` ${text.toLowerCase()}`;
   const words = text
     .normalize("NFD")
     .toLowerCase()

@@ -4,8 +4,6 @@ import { synchronizeFeed } from "../../services/feed/feedSynchronization";
 import { useFeedStore } from "../../stores/feedStore";
 import { EmptyState, SkeletonList } from "../ui";
 
-export const FEED_FAILURE_MESSAGE = "Preserves could not load — Retry";
-
 /** Stands in for a list of preserves while the feed has no content. */
 export function FeedFallback(): ReactElement {
   const hasFailed = useFeedStore((state) => state.hasSynchronizationFailed);
@@ -21,7 +19,7 @@ export function FeedFallback(): ReactElement {
     <EmptyState
       icon="cloud-offline-outline"
       tone="warning"
-      title={FEED_FAILURE_MESSAGE}
+      title="Preserves could not load — Retry"
       message="Connect once, and the guide works without a signal from then on."
       action={{ label: "Retry", icon: "refresh", isLoading: isRetrying, onPress: retry }}
     />

@@ -1,24 +1,41 @@
 import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 
-import { synchronizeFeed } from "../../services/feed/feedSynchronization";
+import { useRegionTiles } from "../../hooks/useTiles";
 import { useFeedStatus } from "../../stores/feedStore";
-import { FEED_FAILURE_MESSAGE } from "../feed/FeedFallback";
-import { Banner, Touchable } from "../ui";
+import { useIsOnline } from "../../stores/networkStore";
+import { spacing } from "../../theme";
+import { FeedFallback } from "../feed/FeedFallback";
+import { Banner, Card } from "../ui";
 
-/** Says why the map has no pins yet. */
+/** Says why the map has no pins or no base map. */
 export function FeedNotice(): ReactElement | null {
   const status = useFeedStatus();
-  if (status === "ready") return null;
-  if (status === "loading") return <Banner icon="leaf-outline" title="Loading preserves…" />;
+  const isOnline = useIsOnline();
+  const tiles = useRegionTiles();
+
+  if (status === "failed") {
+    return (
+      <Card variant="floating" style={[styles.notice, styles.card]}>
+        <FeedFallback />
+      </Card>
+    );
+  }
+  if (status === "loading") {
+    return <Banner icon="leaf-outline" title="Loading preserves…" style={styles.notice} />;
+  }
+  if (isOnline || tiles) return null;
   return (
-    <Touchable aria-label={FEED_FAILURE_MESSAGE} onPress={() => void synchronizeFeed()}>
-      <Banner
-        tone="warning"
-        icon="refresh"
-        title={FEED_FAILURE_MESSAGE}
-        footnote="Connect once, and the guide works without a signal from then on."
-        isAlert
-      />
-    </Touchable>
+    <Banner
+      icon="map-outline"
+      title="No base map offline."
+      message="It comes with your first offline pack. Preserves and trails still work."
+      style={styles.notice}
+    />
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { margin: spacing.md, marginTop: 0 },
+  card: { padding: 0 },
+});

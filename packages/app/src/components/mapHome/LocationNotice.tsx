@@ -1,7 +1,9 @@
 import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 
 import { openSettings } from "../../services/links";
 import type { LocationStatus } from "../../stores/locationStore";
+import { spacing } from "../../theme";
 import { Banner, type BannerProps } from "../ui";
 
 const OPEN_SETTINGS = { label: "Settings", onPress: openSettings };
@@ -41,5 +43,7 @@ const NOTICES: Record<LocationStatus, BannerProps | null> = {
 /** Explains why there is no position to search from. */
 export function LocationNotice({ status }: { status: LocationStatus }): ReactElement | null {
   const notice = NOTICES[status];
-  return notice && <Banner {...notice} isAlert />;
+  return notice && <Banner {...notice} isAlert style={styles.notice} />;
 }
+
+const styles = StyleSheet.create({ notice: { margin: spacing.md, marginTop: 0 } });

@@ -43,9 +43,10 @@ export const PreserveRow = memo(function PreserveRow({
     >
       <PreservePhoto preserveId={preserve.id} style={styles.photo} />
       <View style={styles.text}>
-        <Row style={styles.titleRow}>
-          <Text variant="rowTitle" style={styles.title}>
-            {preserve.name}
+        <Text variant="rowTitle">{preserve.name}</Text>
+        <Row>
+          <Text variant="caption" color={reason ? "success" : "textMuted"} style={styles.subtitle}>
+            {reason ? `${REASON_PREFIXES[reason.kind]} ${reason.label}` : formatCounty(preserve)}
           </Text>
           {distance ? (
             <Text variant="label" color="textSecondary">
@@ -53,9 +54,6 @@ export const PreserveRow = memo(function PreserveRow({
             </Text>
           ) : null}
         </Row>
-        <Text variant="caption" color={reason ? "success" : "textMuted"}>
-          {reason ? `${REASON_PREFIXES[reason.kind]} ${reason.label}` : formatCounty(preserve)}
-        </Text>
         <Row shouldWrap gap="xs" style={styles.pills}>
           <OpenStatusPill status={openStatus} />
           <ClosurePill preserveId={preserve.id} />
@@ -70,7 +68,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md, paddingVertical: spacing.sm },
   photo: { width: 88, height: 82 },
   text: { flex: 1, gap: spacing.xxs },
-  titleRow: { alignItems: "baseline" },
-  title: { flex: 1 },
+  subtitle: { flex: 1 },
   pills: { marginTop: spacing.xs },
 });
