@@ -8,9 +8,15 @@ import (
 	"github.com/paulmach/orb/planar"
 )
 
-// cutMergeMeters is the distance along a line within which cuts become one node. It exceeds
+// endMoveMeters is the distance within which a line's end counts as being at a node. It exceeds
 // sampleSpacingMeters, which is the precision of an overlap's ends.
-const cutMergeMeters = 1.5
+const endMoveMeters = 1.5
+
+// cutGroup is a run of cuts on one line that a walker sees as one junction.
+type cutGroup struct {
+	cut      int
+	from, to float64
+}
 
 // sharedRange is a range of measures on which another line's trail runs.
 type sharedRange struct {
@@ -20,21 +26,21 @@ type sharedRange struct {
 
 // splitLines returns the retained geometry between consecutive cuts.
 func (b *builder) splitLines() []Segment {
-	cutsByLine := b.mergeCloseCuts()
+	groupsByLine := b.groupCuts()
 	nodePoints := b.locateNodes()
 	sharedRanges := b.collectSharedRanges()
 
 	var segments []Segment
-	for lineIndex, cuts := range cutsByLine {
-		for index := 1; index < len(cuts); index++ {
-			from, to := b.cuts.locations[cuts[index-1]].measure, b.cuts.locations[cuts[index]].measure
+	for lineIndex, groups := range groupsByLine {
+		for index := 1; index < len(groups); index++ {
+			from, to := groups[index-1].to, groups[index].from
 			middle := (from + to) / 2
 			if _, isReplaced := b.findReplacingOverlap(location{lineIndex, middle}); isReplaced {
 				continue
 			}
 			segment := Segment{
-				FromNode:     b.cuts.findRoot(cuts[index-1]),
-				ToNode:       b.cuts.findRoot(cuts[index]),
+				FromNode:     b.cuts.findRoot(groups[index-1].cut),
+				ToNode:       b.cuts.findRoot(groups[index].cut),
 				TrailIndexes: collectTrailIndexes(b.trailIndexes[lineIndex], sharedRanges[lineIndex], middle),
 				Points:       b.lines[lineIndex].Slice(from, to),
 			}
@@ -51,42 +57,45 @@ func (b *builder) splitLines() []Segment {
 // attachEnds makes points start at start and finish at end. An end that is nearly there is moved,
 // and any other is extended, so that a long straight edge keeps its course.
 func attachEnds(points orb.LineString, start, end orb.Point) orb.LineString {
-	if planar.Distance(points[len(points)-1], end) <= cutMergeMeters {
+	if planar.Distance(points[len(points)-1], end) <= endMoveMeters {
 		points = points[:len(points)-1]
 	}
-	if planar.Distance(points[0], start) <= cutMergeMeters {
+	if planar.Distance(points[0], start) <= endMoveMeters {
 		points = points[1:]
 	}
 	return slices.Concat(orb.LineString{start}, points, orb.LineString{end})
 }
 
-// mergeCloseCuts unites cuts within cutMergeMeters and returns each line's remaining cuts in order.
-func (b *builder) mergeCloseCuts() [][]int {
+// groupCuts unites the cuts that span at most JoinToleranceMeters, and returns each line's groups in order.
+func (b *builder) groupCuts() [][]cutGroup {
 	cutsByLine := make([][]int, len(b.lines))
 	for cut, at := range b.cuts.locations {
 		cutsByLine[at.lineIndex] = append(cutsByLine[at.lineIndex], cut)
 	}
 	getMeasure := func(cut int) float64 { return b.cuts.locations[cut].measure }
+	groupsByLine := make([][]cutGroup, len(b.lines))
 	for lineIndex, cuts := range cutsByLine {
 		slices.SortStableFunc(cuts, func(first, second int) int { return cmp.Compare(getMeasure(first), getMeasure(second)) })
-		var remaining []int
+		var groups []cutGroup
 		for _, cut := range cuts {
-			if last := len(remaining) - 1; last >= 0 && getMeasure(cut)-getMeasure(remaining[last]) <= cutMergeMeters {
-				b.cuts.unite(remaining[last], cut)
+			measure := getMeasure(cut)
+			if last := len(groups) - 1; last >= 0 && measure-groups[last].from <= JoinToleranceMeters {
+				b.cuts.unite(groups[last].cut, cut)
+				groups[last].to = measure
 			} else {
-				remaining = append(remaining, cut)
+				groups = append(groups, cutGroup{cut: cut, from: measure, to: measure})
 			}
 		}
-		cutsByLine[lineIndex] = remaining
+		groupsByLine[lineIndex] = groups
 	}
-	return cutsByLine
+	return groupsByLine
 }
 
 // locateNodes puts each node on the first line that passes through it, so that ends move to the
 // through line and not the reverse.
 func (b *builder) locateNodes() map[int]orb.Point {
 	getRank := func(at location) int {
-		if at.measure < cutMergeMeters || at.measure > b.lines[at.lineIndex].Length()-cutMergeMeters {
+		if at.measure < endMoveMeters || at.measure > b.lines[at.lineIndex].Length()-endMoveMeters {
 			return len(b.lines) + at.lineIndex
 		}
 		return at.lineIndex

@@ -97,6 +97,16 @@ func TestAJoinedEndMovesAndTheThroughLineDoesNot(t *testing.T) {
 	require.Equal(t, orb.LineString{{50, 0}, {50, 80}}, network[0].Points)
 }
 
+func TestJunctionsWithinThreeMetersBecomeOne(t *testing.T) {
+	network := buildNetwork(t, newLine(0, 0, 0, 100, 0), newLine(1, 50, 1.6, 50, 80), newLine(2, 52.8, -1.6, 52.8, -80))
+
+	require.Len(t, network, 4)
+}
+
+func TestAShortOvershootLeavesNoStub(t *testing.T) {
+	require.Len(t, buildNetwork(t, newLine(0, 0, 0, 100, 0), newLine(1, 50, -2, 50, 80)), 3)
+}
+
 func TestLinesThatRunTogetherBecomeOneSegment(t *testing.T) {
 	testCases := map[string]trailnet.Line{
 		"same line":        newLine(1, 100, 80, 100, 0, 300, 0, 300, 80),
