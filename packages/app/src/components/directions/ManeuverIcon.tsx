@@ -42,8 +42,8 @@ const SYMBOLS: Record<Maneuver, Arrow | IconName> = {
   u_turn: { path: "M18 21V9a5 5 0 0 0-10 0v8M3.5 12.5 8 17l4.5-4.5" },
   merge: { path: "M18 21c0-4-6-5-6-10V4M7.5 8.5 12 4l4.5 4.5M6 21c0-4 6-5 6-10" },
   roundabout: {
-    path: "M10 22v-4a5 5 0 0 0 3.5-8.5L20 3M14.5 3H20v5.5",
-    otherRoad: "M10 18a5 5 0 1 1 3.5-8.5",
+    path: "M13 22v-4a6.5 6.5 0 1 0-6.5-6.5M3 8.5 6.5 12 10 8.5",
+    otherRoad: "M6.5 11.5A6.5 6.5 0 0 0 13 18",
   },
 };
 
