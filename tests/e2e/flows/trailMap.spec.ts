@@ -1,4 +1,5 @@
-import { toPosition } from "@sassafras/shared/trails/position";
+import type { LatLng } from "@sassafras/map";
+import type { Position } from "@sassafras/shared/api";
 
 import { expect, test } from "../support/fixtures";
 import {
@@ -12,6 +13,8 @@ import {
   waitForOffTrailWarning,
   walkAlong,
 } from "../support/trails";
+
+const toPosition = ({ lat, lng }: LatLng): Position => [lng, lat];
 
 test("acceptance check 4: the trail map works offline after a restart", async ({
   app,

@@ -1,9 +1,7 @@
 import { appendFile, readFile, writeFile } from "node:fs/promises";
 import path from "node:path";
 
-import { toLatLng } from "@sassafras/shared/geo/bounds";
-import { getEasternDate } from "@sassafras/shared/time/easternTime";
-import { getSunTimes } from "@sassafras/shared/time/sun";
+import { getTimes } from "suncalc";
 
 import { expect, test } from "../support/fixtures";
 import {
@@ -58,9 +56,9 @@ test("a walk", async ({ app, backend, capture, device, page }) => {
   const bundle = await fetchBundle(backend.apiUrl, "heron-run");
   const line = ruler.lineSliceAlong(0, 1200, getTrailLine(bundle, "Ridge Trail"));
   const end = line.at(-1)!;
-  const { sunset } = getSunTimes(bundle.preserve, getEasternDate(new Date()));
-  await page.clock.install({ time: sunset.getTime() - 58 * 60_000 });
-  await device.moveTo(toLatLng(line[0]!));
+  const { sunset } = getTimes(getTimeToday("17:00"), bundle.preserve.lat, bundle.preserve.lng);
+  await page.clock.install({ time: sunset!.getTime() - 58 * 60_000 });
+  await device.moveTo(getPointAlong(line, 0));
   await app.open(HERON_RUN_MAP);
   await pressButton(page, "Start walk");
   await walkAlong(page, device, line);

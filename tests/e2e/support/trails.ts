@@ -1,7 +1,6 @@
 import type { Page } from "@playwright/test";
 import type { LatLng } from "@sassafras/map";
 import type { Position, PreserveBundle } from "@sassafras/shared/api";
-import { toLatLng } from "@sassafras/shared/geo/bounds";
 import CheapRuler from "cheap-ruler";
 
 import type { DeviceDriver } from "./DeviceDriver";
@@ -35,7 +34,8 @@ export function getTrailLine(bundle: PreserveBundle, trailName: string): Positio
 }
 
 export function getPointAlong(line: Position[], meters: number): LatLng {
-  return toLatLng(ruler.along(line, meters));
+  const [lng, lat] = ruler.along(line, meters);
+  return { lat, lng };
 }
 
 /** Today, since the sample's closures are dated from it. clockTime is in UTC. */
