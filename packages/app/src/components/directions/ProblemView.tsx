@@ -2,9 +2,8 @@ import type { Preserve } from "@sassafras/shared/api";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { getAdapters } from "../../adapters/registry";
 import type { DirectionsProblem } from "../../hooks/useDirections";
-import { showToast } from "../../services/prompts";
+import { openSettings } from "../../services/links";
 import { PoiSymbol } from "../trailMap/PoiSymbol";
 import { Card, EmptyState, Row, Text, type ButtonProps } from "../ui";
 import { PROBLEM_APPEARANCE } from "./problems";
@@ -13,12 +12,6 @@ interface ProblemViewProps {
   preserve: Preserve;
   problem: DirectionsProblem;
   onRetry: () => void;
-}
-
-function openSettings(): void {
-  getAdapters()
-    .linking.openSettings()
-    .catch(() => showToast("Settings could not be opened."));
 }
 
 /** Says why there is no route, above coordinates that can be typed into a car's navigation. */
