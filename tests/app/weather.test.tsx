@@ -112,6 +112,7 @@ test("a captive portal's reply is a failure that Retry recovers from", async () 
   phone.server.handle("/weather", serveCaptivePortal);
   await openApp(phone, WEATHER_URL);
   const retryButton = await screen.findByRole("button", { name: "Retry" });
+  expect(screen.getByText("Weather unavailable offline")).toBeOnTheScreen();
 
   serveSnapshot(phone);
   fireEvent.press(retryButton);

@@ -32,7 +32,9 @@ test("weather", async ({ app, backend, capture, page }) => {
   await expect(page.getByRole("progressbar")).toBeVisible();
   await capture("loading");
 
-  await page.route(WEATHER_URL, (route) => route.abort());
+  await page.route(WEATHER_URL, (route) =>
+    route.fulfill({ status: 503, json: { code: "weather_unavailable", message: "" } }),
+  );
   await app.restart();
   await expect(page.getByText("Weather could not load")).toBeVisible();
   await capture("failed");

@@ -4,6 +4,7 @@ import { useEffect, useEffectEvent, useRef, useState } from "react";
 
 import { getAdapters } from "../adapters/registry";
 import type { ImagePickerResult, PickedImage } from "../adapters/types";
+import { openSettings } from "../services/links";
 import { confirm } from "../services/prompts";
 import { deletePhoto, importPhoto } from "../services/visitPhotos";
 
@@ -108,5 +109,5 @@ async function offerSettings(source: PhotoSource): Promise<void> {
     confirmLabel: "Open Settings",
     cancelLabel: "Not now",
   };
-  if (await confirm(prompt)) await getAdapters().linking.openSettings();
+  if (await confirm(prompt)) openSettings();
 }

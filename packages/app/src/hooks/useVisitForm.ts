@@ -97,6 +97,8 @@ export function useVisitForm({
       form.setError("root", { message });
       return;
     }
+    // A second press of Save must not navigate twice.
+    if (isClosedRef.current) return;
     isClosedRef.current = true;
     getAdapters().haptics.play("success");
     onSaved();

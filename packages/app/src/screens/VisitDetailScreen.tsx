@@ -49,7 +49,7 @@ export function VisitDetailScreen({ visitId }: { visitId: string }): ReactElemen
         <Button
           label="Edit visit"
           icon="create-outline"
-          onPress={() => router.push(`/visits/${visit.id}/edit`)}
+          onPress={() => router.navigate(`/visits/${visit.id}/edit`)}
         />
       }
     >

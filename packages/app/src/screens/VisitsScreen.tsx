@@ -18,7 +18,7 @@ import { radii, shadows, sizes, spacing } from "../theme";
 const LOG_VISIT_ACTION = {
   label: "Log visit",
   icon: "add",
-  onPress: () => router.push("/visits/new"),
+  onPress: () => router.navigate("/visits/new"),
 } as const;
 
 export function VisitsScreen(): ReactElement {
@@ -49,7 +49,7 @@ function EmptyLog(): ReactElement {
       <EmptyState
         icon="footsteps-outline"
         title="No visits yet — log your first walk."
-        message="Your trails, notes and photos stay on this phone."
+        message="Keep the trails you walked, a note and your photos. They stay on this phone."
         action={LOG_VISIT_ACTION}
       />
     </>

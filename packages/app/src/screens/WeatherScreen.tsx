@@ -9,6 +9,7 @@ import { CurrentConditions } from "../components/weather/CurrentConditions";
 import { ForecastTable } from "../components/weather/ForecastTable";
 import { type AvailableWeather, useWeather } from "../hooks/useWeather";
 import { refreshWeather } from "../services/weather";
+import type { WeatherFailure } from "../stores/weatherStore";
 import { spacing } from "../theme";
 
 export function WeatherScreen({ preserve }: { preserve: Preserve }): ReactElement {
@@ -17,13 +18,9 @@ export function WeatherScreen({ preserve }: { preserve: Preserve }): ReactElemen
     <Screen title="Weather" onRefresh={() => refreshWeather(preserve.id)}>
       {weather.status === "available" && <Report preserveName={preserve.name} weather={weather} />}
       {weather.status === "loading" && <ReportSkeleton />}
-      {weather.status === "failed" && <Failure preserveId={preserve.id} />}
-      {weather.status === "offline" && (
-        <EmptyState
-          {...UNAVAILABLE_APPEARANCE.offline}
-          tone="neutral"
-          message="It will load as soon as you have a connection."
-        />
+      {weather.status === "offline" && <EmptyState {...UNAVAILABLE_APPEARANCE.offline} />}
+      {(weather.status === "unreachable" || weather.status === "providerDown") && (
+        <Failure preserveId={preserve.id} failure={weather.status} />
       )}
     </Screen>
   );
@@ -71,14 +68,20 @@ function ReportSkeleton(): ReactElement {
     <View accessible role="progressbar" aria-label="Loading" style={styles.skeleton}>
       <Skeleton height={186} radius="sheet" />
       <Skeleton width={112} height={12} />
-      <Skeleton height={130} radius="card" />
+      <Skeleton height={168} radius="card" />
       <Skeleton width={112} height={12} />
       <Skeleton width="70%" height={36} radius="full" />
     </View>
   );
 }
 
-function Failure({ preserveId }: { preserveId: string }): ReactElement {
+function Failure({
+  preserveId,
+  failure,
+}: {
+  preserveId: string;
+  failure: WeatherFailure;
+}): ReactElement {
   const [isRetrying, setIsRetrying] = useState(false);
 
   async function retryRefresh(): Promise<void> {
@@ -89,9 +92,7 @@ function Failure({ preserveId }: { preserveId: string }): ReactElement {
 
   return (
     <EmptyState
-      {...UNAVAILABLE_APPEARANCE.failed}
-      tone="warning"
-      message="The signal may be weak, or the weather service may be down."
+      {...UNAVAILABLE_APPEARANCE[failure]}
       action={{ label: "Retry", icon: "refresh", isLoading: isRetrying, onPress: retryRefresh }}
     />
   );

@@ -1,8 +1,8 @@
-import { getWeather, zWeatherSnapshot } from "@sassafras/shared/api";
+import { getWeather, toApiError, zWeatherSnapshot } from "@sassafras/shared/api";
 import { getCacheState } from "@sassafras/shared/weather/cacheState";
 
 import type { Unsubscribe } from "../adapters/types";
-import { putSnapshot, setHasFailed, useWeatherStore } from "../stores/weatherStore";
+import { putSnapshot, setFailure, useWeatherStore } from "../stores/weatherStore";
 import { startRetryLoop } from "./retryLoop";
 import { defineCollection } from "./storage";
 
@@ -18,10 +18,12 @@ export async function refreshWeather(preserveId: string): Promise<void> {
   try {
     const { data: snapshot } = await getWeather({ query: { preserveId } });
     putSnapshot(snapshot);
-    setHasFailed(preserveId, getCacheState(snapshot.fetchedAt, new Date()) === "expired");
-    await snapshotRecords.write(preserveId, snapshot);
-  } catch {
-    setHasFailed(preserveId, true);
+    const isExpired = getCacheState(snapshot.fetchedAt, new Date()) === "expired";
+    setFailure(preserveId, isExpired ? "providerDown" : null);
+    // When the disk is full, the snapshot is still shown from memory.
+    await Promise.allSettled([snapshotRecords.write(preserveId, snapshot)]);
+  } catch (error) {
+    setFailure(preserveId, toApiError(error).kind === "server" ? "providerDown" : "unreachable");
   }
 }
 

@@ -1,15 +1,18 @@
 import type { WeatherSnapshot } from "@sassafras/shared/api";
 import { create } from "zustand";
 
+/** providerDown: our server answered, with an error or with a snapshot too old to show. */
+export type WeatherFailure = "unreachable" | "providerDown";
+
 interface WeatherState {
   snapshotsByPreserveId: Record<string, WeatherSnapshot>;
-  /** Whether the last request for each preserve failed, or gave a snapshot too old to show. */
-  hasFailedByPreserveId: Record<string, boolean>;
+  /** Null after a request that succeeded. */
+  failuresByPreserveId: Record<string, WeatherFailure | null>;
 }
 
 export const useWeatherStore = create<WeatherState>(() => ({
   snapshotsByPreserveId: {},
-  hasFailedByPreserveId: {},
+  failuresByPreserveId: {},
 }));
 
 /** Keeps the newer of snapshot and the stored one, since replies can arrive out of order. */
@@ -21,8 +24,8 @@ export function putSnapshot(snapshot: WeatherSnapshot): void {
   });
 }
 
-export function setHasFailed(preserveId: string, hasFailed: boolean): void {
-  useWeatherStore.setState(({ hasFailedByPreserveId }) => ({
-    hasFailedByPreserveId: { ...hasFailedByPreserveId, [preserveId]: hasFailed },
+export function setFailure(preserveId: string, failure: WeatherFailure | null): void {
+  useWeatherStore.setState(({ failuresByPreserveId }) => ({
+    failuresByPreserveId: { ...failuresByPreserveId, [preserveId]: failure },
   }));
 }

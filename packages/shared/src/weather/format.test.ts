@@ -1,4 +1,4 @@
-import { formatNearbyTime, formatTemperature } from "./format";
+import { formatAlertText, formatNearbyTime, formatTemperature } from "./format";
 
 test.each([
   [17.78, "64°"],
@@ -18,4 +18,10 @@ test.each([
 ])("a nearby time %s", (_name, instant, expected) => {
   const now = new Date("2027-05-01T09:41:00-04:00");
   expect(formatNearbyTime(new Date(instant), now)).toMatch(expected);
+});
+
+test("an alert's teletype labels become plain ones", () => {
+  expect(formatAlertText("* WHAT...Flooding.\n\nHAZARD...Hail. Stay in...or else.")).toBe(
+    "What: Flooding.\n\nHazard: Hail. Stay in...or else.",
+  );
 });

@@ -40,3 +40,16 @@ export function formatNearbyTime(instant: Date, now: Date): string {
 export function formatForecastDay(date: CalendarDate, today: CalendarDate): string {
   return date === today ? "Today" : formatCalendarDate(date, "EEEE");
 }
+
+/** Rewrites the provider's teletype labels: "* WHAT...Flooding" becomes "What: Flooding". */
+export function formatAlertText(text: string): string {
+  return text.replace(
+    /^(?:\* )?([A-Z][A-Z ]+)\.{3} ?/gm,
+    (_match, label: string) => `${toSentenceCase(label)}: `,
+  );
+}
+
+/** The provider capitalizes every word of a condition. */
+export function toSentenceCase(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1).toLowerCase();
+}

@@ -1,4 +1,5 @@
-export type Sky = "storm" | "snow" | "rain" | "fog" | "partlyCloudy" | "cloudy" | "clear" | "unknown";
+export type Sky =
+  "storm" | "snow" | "rain" | "fog" | "partlyCloudy" | "cloudy" | "clear" | "unknown";
 
 /** In order of precedence: a description such as "Sunny then Showers" takes its worst part. */
 const SKY_PATTERNS: [Sky, RegExp][] = [
@@ -14,9 +15,4 @@ const SKY_PATTERNS: [Sky, RegExp][] = [
 /** Classifies the provider's free text, such as "Chance Showers And Thunderstorms". */
 export function classifySky(condition: string): Sky {
   return SKY_PATTERNS.find(([, pattern]) => pattern.test(condition))?.[0] ?? "unknown";
-}
-
-/** The provider capitalizes every word; the app uses sentence case. */
-export function formatCondition(condition: string): string {
-  return condition.charAt(0).toUpperCase() + condition.slice(1).toLowerCase();
 }

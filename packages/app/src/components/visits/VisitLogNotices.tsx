@@ -39,5 +39,7 @@ export function VisitLogNotices(): ReactElement {
 }
 
 function openDraft({ visitId }: VisitDraft): void {
-  router.push(findVisit(visitId) ? `/visits/${visitId}/edit` : `/visits/new?draftId=${visitId}`);
+  router.navigate(
+    findVisit(visitId) ? `/visits/${visitId}/edit` : `/visits/new?draftId=${visitId}`,
+  );
 }

@@ -1,5 +1,5 @@
 import type { WeatherAlert } from "@sassafras/shared/api";
-import { formatNearbyTime } from "@sassafras/shared/weather/format";
+import { formatAlertText, formatNearbyTime } from "@sassafras/shared/weather/format";
 import { type ReactElement, useState } from "react";
 
 import { Banner, ModalSheet, Text } from "../ui";
@@ -26,7 +26,7 @@ export function AlertBanner({ alert, now }: { alert: WeatherAlert; now: Date }):
           {`Until ${endLabel} · National Weather Service`}
         </Text>
         <Text color="textSecondary" selectable>
-          {alert.description}
+          {formatAlertText(alert.description)}
         </Text>
       </ModalSheet>
     </>

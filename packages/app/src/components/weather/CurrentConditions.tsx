@@ -3,8 +3,8 @@ import {
   formatPrecipitation,
   formatTemperature,
   formatWind,
+  toSentenceCase,
 } from "@sassafras/shared/weather/format";
-import { formatCondition } from "@sassafras/shared/weather/sky";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -51,7 +51,7 @@ export function CurrentConditions({ preserveName, weather }: CurrentConditionsPr
             </Text>
           )}
           <Text variant={snapshot.tempC === null ? "name" : "rowTitle"} style={styles.text}>
-            {formatCondition(snapshot.condition) || "No current reading"}
+            {toSentenceCase(snapshot.condition) || "No current reading"}
           </Text>
         </View>
         <Icon name={sky.icon} size={84} tint={sky.iconOnGradient} />

@@ -1,6 +1,9 @@
 import type { DailyForecast } from "@sassafras/shared/api";
-import { formatForecastDay, formatTemperature } from "@sassafras/shared/weather/format";
-import { formatCondition } from "@sassafras/shared/weather/sky";
+import {
+  formatForecastDay,
+  formatTemperature,
+  toSentenceCase,
+} from "@sassafras/shared/weather/format";
 import type { ReactElement } from "react";
 import { useWindowDimensions, View } from "react-native";
 
@@ -43,7 +46,7 @@ export function ForecastTable({
             <View style={styles.description}>
               <Text variant="rowTitle">{formatForecastDay(day.date, today)}</Text>
               <Text variant="caption" color="textMuted">
-                {formatCondition(day.condition)}
+                {toSentenceCase(day.condition)}
               </Text>
             </View>
             <Text variant="note" color="textMuted" style={temperatureStyle}>
@@ -90,7 +93,7 @@ function RangeBar({
 function describeDay({ date, condition, minC, maxC }: DailyForecast, today: string): string {
   return [
     formatForecastDay(date, today),
-    formatCondition(condition),
+    toSentenceCase(condition),
     maxC !== null && `high ${formatTemperature(maxC)}`,
     minC !== null && `low ${formatTemperature(minC)}`,
   ]

@@ -3,8 +3,8 @@ import {
   formatPrecipitation,
   formatTemperature,
   formatWind,
+  toSentenceCase,
 } from "@sassafras/shared/weather/format";
-import { formatCondition } from "@sassafras/shared/weather/sky";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
@@ -63,7 +63,7 @@ function Summary({
   const { snapshot, isNight, gear, activeAlerts } = weather.outlook;
   const sky = getSkyAppearance(snapshot.condition, isNight);
   const temperature = snapshot.tempC === null ? "" : formatTemperature(snapshot.tempC);
-  const headline = `${temperature} ${formatCondition(snapshot.condition)}`.trim() || "Forecast";
+  const headline = `${temperature} ${toSentenceCase(snapshot.condition)}`.trim() || "Forecast";
   const details = [
     formatPrecipitation(snapshot),
     formatWind(snapshot),

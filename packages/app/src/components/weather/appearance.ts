@@ -30,9 +30,21 @@ export const GEAR_APPEARANCE: Record<Gear, { label: string; advice: string; icon
   water: { label: "Water", advice: "Bring water", icon: "water-outline" },
 };
 
+const OFFLINE = {
+  title: "Weather unavailable offline",
+  icon: "cloud-offline-outline",
+  tone: "neutral",
+} as const;
+
 export const UNAVAILABLE_APPEARANCE = {
-  offline: { title: "Weather unavailable offline", icon: "cloud-offline-outline" },
-  failed: { title: "Weather could not load", icon: "alert-circle-outline" },
+  offline: { ...OFFLINE, message: "It will load as soon as you have a connection." },
+  unreachable: { ...OFFLINE, message: "The signal is too weak to load it right now." },
+  providerDown: {
+    title: "Weather could not load",
+    message: "The weather service is not answering.",
+    icon: "alert-circle-outline",
+    tone: "warning",
+  },
 } as const;
 
 export function getSkyAppearance(
