@@ -28,6 +28,9 @@ module.exports = defineConfig([
       "no-restricted-imports": [
         "error",
         {
+          paths: [
+            { name: "date-fns", message: "Import date-fns/NAME: Metro bundles the whole index." },
+          ],
           patterns: [
             {
               regex: "(^|/)dev/|^@sassafras/(backend|fake-services|preview|sample|stand-ins)",

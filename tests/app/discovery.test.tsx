@@ -97,6 +97,7 @@ describe("zip search", () => {
   test.each([
     [" 08332 ", "Nearest to Millville, NJ"],
     ["19101", "Nearest to Philadelphia, PA"],
+    ["99553", "Nearest to 99553"],
     ["1234", "Enter a 5-digit zip code."],
     ["00000", "Zip not found."],
   ])("%j shows %j, offline too", async (zip, expected) => {

@@ -1,9 +1,13 @@
-// Exports the iOS and Android bundles, and fails when one holds dev/ code or exceeds its size limit.
+// Exports the iOS and Android bundles, and fails when one holds dev/ code or an extra font, or is too large.
 import { execFileSync } from "node:child_process";
 import { readFileSync, statSync } from "node:fs";
 import path from "node:path";
 
+import easConfig from "../../packages/app/eas.json";
+
 const MAX_BUNDLE_BYTES = 7_000_000;
+/** The faces in theme/fonts.ts. */
+const EXPECTED_FONT_COUNT = 5;
 const PLATFORMS = ["ios", "android"] as const;
 const APP_DIRECTORY = path.resolve("packages/app");
 const EXPORT_DIRECTORY = path.join(APP_DIRECTORY, "dist");
@@ -12,7 +16,7 @@ const DEVELOPMENT_SOURCE_PATTERN = /^\/(dev|tests)\/|\/node_modules\/(ol|react-n
 const ENTRY_SOURCE = "/packages/app/index.tsx";
 
 interface ExportMetadata {
-  fileMetadata: Record<(typeof PLATFORMS)[number], { bundle: string }>;
+  fileMetadata: Record<(typeof PLATFORMS)[number], { bundle: string; assets: { ext: string }[] }>;
 }
 
 function readJson<Value>(filePath: string): Value {
@@ -24,7 +28,12 @@ function exportBundles(): void {
   const expoPath = require.resolve("expo/bin/cli");
   execFileSync(process.execPath, [expoPath, "export", "--source-maps", ...platformArguments], {
     cwd: APP_DIRECTORY,
-    env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
+    env: {
+      ...process.env,
+      ...easConfig.build.preview.env,
+      EXPO_OFFLINE: "1",
+      EXPO_NO_TELEMETRY: "1",
+    },
     stdio: "inherit",
   });
 }
@@ -48,7 +57,13 @@ function findProblems(bundlePath: string): string[] {
 exportBundles();
 const { fileMetadata } = readJson<ExportMetadata>(path.join(EXPORT_DIRECTORY, "metadata.json"));
 for (const platform of PLATFORMS) {
-  for (const problem of findProblems(path.join(EXPORT_DIRECTORY, fileMetadata[platform].bundle))) {
+  const { bundle, assets } = fileMetadata[platform];
+  const problems = findProblems(path.join(EXPORT_DIRECTORY, bundle));
+  const fontCount = assets.filter(({ ext }) => ext === "ttf").length;
+  if (fontCount !== EXPECTED_FONT_COUNT) {
+    problems.push(`has ${fontCount} fonts, expected ${EXPECTED_FONT_COUNT}`);
+  }
+  for (const problem of problems) {
     console.error(`The ${platform} bundle ${problem}`);
     process.exitCode = 1;
   }

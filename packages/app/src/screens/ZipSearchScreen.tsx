@@ -26,7 +26,7 @@ export function ZipSearchScreen({ zipText }: { zipText: string }): ReactElement 
       {location ? (
         <PreserveList
           items={sortByDistance(bundles, location)}
-          label={`Nearest to ${location.town}`}
+          label={`Nearest to ${location.label}`}
           origin={location}
         />
       ) : (

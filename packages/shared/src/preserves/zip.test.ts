@@ -11,5 +11,5 @@ test("surrounding spaces are ignored and a leading zero is kept", () => {
 test("a zip is matched only at the start of a line", () => {
   const table = "\n00001,39.08332,-75.1,First,PA\n08332,39.4,-75.2,Second,NJ\n";
 
-  expect(findZipLocation(table, "08332")).toEqual({ lat: 39.4, lng: -75.2, town: "Second, NJ" });
+  expect(findZipLocation(table, "08332")).toEqual({ lat: 39.4, lng: -75.2, label: "Second, NJ" });
 });

@@ -1,6 +1,6 @@
 // The preserves keep America/New_York time whatever the phone's zone. This is the only module that
 // converts between zones. It uses numeric Intl output alone, which Hermes supports without polyfills.
-import { format } from "date-fns";
+import { format } from "date-fns/format";
 
 /** A date without a time or a zone, as YYYY-MM-DD. */
 export type CalendarDate = string;

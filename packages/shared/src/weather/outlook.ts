@@ -1,4 +1,4 @@
-import { differenceInMinutes } from "date-fns";
+import { differenceInMinutes } from "date-fns/differenceInMinutes";
 
 import type { DailyForecast, WeatherAlert, WeatherSnapshot } from "../api";
 import type { LatLng } from "../geo/distance";
