@@ -7,7 +7,7 @@ import lockfile from "proper-lockfile";
 const MAX_UNUSED_AGE_MS = 24 * 60 * 60 * 1000;
 const LOCK_OPTIONS = {
   realpath: false,
-  stale: 60_000,
+  stale: 20_000,
   retries: { retries: 3600, factor: 1, minTimeout: 250 },
 };
 
@@ -20,11 +20,15 @@ export interface CacheEntry {
 /** Runs action while no other process holds the lock on targetPath. */
 export async function runWithLock<T>(targetPath: string, action: () => Promise<T>): Promise<T> {
   await mkdir(path.dirname(targetPath), { recursive: true });
-  const release = await lockfile.lock(targetPath, LOCK_OPTIONS);
+  if (await lockfile.check(targetPath, LOCK_OPTIONS)) {
+    console.log(`Waiting for another process to finish ${targetPath}...`);
+  }
+  await lockfile.lock(targetPath, LOCK_OPTIONS);
   try {
     return await action();
   } finally {
-    await release();
+    // Synchronous, so that an exit after Ctrl-C cannot interrupt it and leave the lock behind.
+    lockfile.unlockSync(targetPath, { realpath: false });
   }
 }
 

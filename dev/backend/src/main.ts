@@ -62,7 +62,7 @@ async function runDevelopment(cleanup: CleanupStack): Promise<void> {
   console.log(`
 Sassafras is running. Press Ctrl-C to stop.
 
-  Browser preview   ${previewUrl}
+  Browser preview   ${previewUrl} (the first page load bundles the app, and is slow)
   Phone             http://${lanAddress}:${metroPort} (open it in a development build)
   Server            ${backend.apiUrl} (from a phone: http://${lanAddress}:${apiPort})
   Mail              ${backend.mailSinkUrl}/messages (sign-in codes are also printed here)
