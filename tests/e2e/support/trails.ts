@@ -16,8 +16,9 @@ export function pressButton(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole("button", { name, exact: true }).click();
 }
 
-/** Waits for the sheet to stop, since a click before then would scroll the whole page. */
+/** Waits for the sheet before and after, since Playwright would scroll a moving sheet into view. */
 export async function expandSheet(page: Page): Promise<void> {
+  await expect(page.getByRole("button", { name: "Show more" })).toBeInViewport();
   await pressButton(page, "Show more");
   await page.getByRole("button", { name: "Show less" }).hover();
 }

@@ -8,6 +8,9 @@ import { sizes, spacing } from "../theme";
 /** The share of the window that the sheet at rest and the action bar may cover together. */
 const MAX_COVERED_RATIO = { overview: 0.39, detail: 0.52 };
 
+/** Several banners on a small phone must not leave the camera without any room. */
+const MAX_HEADER_RATIO = 0.3;
+
 export interface TrailMapLayout {
   /** The edges of the map that the header and the sheet cover. */
   mapPadding: EdgeInsets;
@@ -33,9 +36,10 @@ export function useTrailMapLayout(isOverview: boolean, hasActionBar: boolean): T
 
   const bottomInset = hasActionBar ? actionBarHeight : 0;
   const coveredHeight = restingHeight + bottomInset;
+  const top = Math.min(headerHeight, window.height * MAX_HEADER_RATIO);
   const mapPadding = useMemo(
-    () => ({ top: headerHeight, right: 0, bottom: coveredHeight, left: 0 }),
-    [headerHeight, coveredHeight],
+    () => ({ top, right: 0, bottom: coveredHeight, left: 0 }),
+    [top, coveredHeight],
   );
   const maxCoveredHeight = window.height * MAX_COVERED_RATIO[isOverview ? "overview" : "detail"];
 

@@ -6,7 +6,7 @@ import { router } from "expo-router";
 import { getAdapters } from "../adapters/registry";
 import { selectBundle, useFeedStore } from "../stores/feedStore";
 import { useWalkStore } from "../stores/walkStore";
-import { confirm, showToast } from "./prompts";
+import { confirm, showStorageFailure, showToast } from "./prompts";
 import { deleteWalk, finishWalk, startWalk } from "./walkRecorder";
 
 // The user's commands on walks. Each one asks its questions and reports its own failure.
@@ -40,7 +40,7 @@ export async function requestStartWalk(preserveId: string): Promise<boolean> {
     if (activeWalk) await finishActiveWalk(activeWalk);
     await startWalk(preserveId);
   } catch {
-    showToast("The walk could not start. Free up some storage and try again.");
+    showStorageFailure();
     return false;
   }
   getAdapters().haptics.play("selection");
@@ -60,7 +60,7 @@ export async function requestFinishWalk(): Promise<void> {
   try {
     await finishActiveWalk(activeWalk);
   } catch {
-    showToast("The walk could not be saved. Free up some storage and try again.");
+    showStorageFailure();
     return;
   }
   getAdapters().haptics.play("success");

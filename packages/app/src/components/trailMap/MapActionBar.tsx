@@ -28,23 +28,25 @@ export function MapActionBar(props: MapActionBarProps): ReactElement {
 
   return (
     <View
-      style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}
+      style={styles.bar}
       onLayout={(event) => props.onHeightChange(event.nativeEvent.layout.height)}
     >
-      <Button
-        label={isRecording ? "Finish walk" : "Start walk"}
-        icon={getIcon(isRecording ? "flag-outline" : "footsteps-outline")}
-        variant="outlined"
-        onPress={isRecording ? props.onFinishWalk : props.onStartWalk}
-        style={styles.walkButton}
-      />
-      <Button
-        label={isGuiding ? "End guidance" : "Back to parking"}
-        icon={getIcon(isGuiding ? "close" : "return-down-back")}
-        variant={isGuiding ? "tonal" : "filled"}
-        onPress={props.onToggleGuidance}
-        style={styles.guidanceButton}
-      />
+      <View style={[styles.buttons, { marginBottom: Math.max(insets.bottom, spacing.md) }]}>
+        <Button
+          label={isRecording ? "Finish walk" : "Start walk"}
+          icon={getIcon(isRecording ? "flag-outline" : "footsteps-outline")}
+          variant="outlined"
+          onPress={isRecording ? props.onFinishWalk : props.onStartWalk}
+          style={styles.walkButton}
+        />
+        <Button
+          label={isGuiding ? "End guidance" : "Back to parking"}
+          icon={getIcon(isGuiding ? "close" : "return-down-back")}
+          variant={isGuiding ? "tonal" : "filled"}
+          onPress={props.onToggleGuidance}
+          style={styles.guidanceButton}
+        />
+      </View>
     </View>
   );
 }
@@ -55,12 +57,11 @@ const useStyles = createThemedStyles((colors) => ({
     left: 0,
     right: 0,
     bottom: 0,
-    flexDirection: "row",
-    gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.sm,
     backgroundColor: colors.surface,
   },
+  buttons: { flexDirection: "row", gap: spacing.sm },
   walkButton: { flex: 5 },
   guidanceButton: { flex: 6 },
 }));

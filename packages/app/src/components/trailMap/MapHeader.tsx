@@ -39,10 +39,10 @@ export function MapHeader(props: MapHeaderProps): ReactElement {
 
   return (
     <View
-      style={[styles.header, { paddingTop: insets.top + spacing.sm }]}
+      style={styles.header}
       onLayout={(event) => props.onHeightChange(event.nativeEvent.layout.height)}
     >
-      <Row style={styles.bar}>
+      <Row style={[styles.bar, { marginTop: insets.top + spacing.sm }]}>
         <BackButton isFloating />
         <DaylightPill daylight={daylight} now={now} />
         <View style={styles.spacer} />

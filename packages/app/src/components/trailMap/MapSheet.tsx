@@ -4,9 +4,9 @@ import {
   type ReactElement,
   type ReactNode,
   use,
+  useCallback,
   useEffect,
   useMemo,
-  useRef,
   useState,
 } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
@@ -73,10 +73,14 @@ interface MapSheetProps {
 /** The sheet over the trail map: minimized, at rest or expanded. */
 export function MapSheet(props: MapSheetProps): ReactElement {
   const { panelKey, safeBottom, maxRestingHeight, maxHeight, onRestingHeightChange } = props;
-  const sheetRef = useRef<BottomSheet>(null);
+  const themedStyles = useThemedStyles();
   const [summaryHeight, setSummaryHeight] = useState(maxRestingHeight);
   const [contentHeight, setContentHeight] = useState(maxHeight);
-  const [isExpanded, setIsExpanded] = useState(false);
+  const [snap, setSnap] = useState({ panelKey, index: RESTING_INDEX });
+  if (snap.panelKey !== panelKey) setSnap({ panelKey, index: RESTING_INDEX });
+  const isExpanded = snap.index === EXPANDED_INDEX;
+  // BottomSheet snaps to its index again whenever onChange changes identity, even during a drag.
+  const setIndex = useCallback((index: number) => setSnap((last) => ({ ...last, index })), []);
 
   const minimizedHeight = MINIMIZED_HEIGHT + safeBottom;
   // Snap points must increase strictly.
@@ -95,20 +99,17 @@ export function MapSheet(props: MapSheetProps): ReactElement {
   const sheetState = useMemo(
     () => ({
       isExpanded,
-      toggleExpanded: () =>
-        sheetRef.current?.snapToIndex(isExpanded ? RESTING_INDEX : EXPANDED_INDEX),
+      toggleExpanded: () => setIndex(isExpanded ? RESTING_INDEX : EXPANDED_INDEX),
     }),
-    [isExpanded],
+    [isExpanded, setIndex],
   );
 
   useEffect(() => onRestingHeightChange(restingHeight), [onRestingHeightChange, restingHeight]);
-  useEffect(() => sheetRef.current?.snapToIndex(RESTING_INDEX), [panelKey]);
 
   return (
     <SheetStateContext value={sheetState}>
       <BottomSheet
-        ref={sheetRef}
-        index={RESTING_INDEX}
+        index={snap.index}
         snapPoints={snapPoints}
         enableDynamicSizing={false}
         animateOnMount={false}
@@ -119,11 +120,11 @@ export function MapSheet(props: MapSheetProps): ReactElement {
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
-        onChange={(index) => setIsExpanded(index === EXPANDED_INDEX)}
+        onChange={setIndex}
       >
         <BottomSheetScrollView key={panelKey}>
           <View
-            style={[styles.content, { paddingBottom: safeBottom + spacing.md }]}
+            style={[themedStyles.content, { paddingBottom: safeBottom + spacing.md }]}
             onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}
           >
             <SummaryHeightContext value={setSummaryHeight}>{props.children}</SummaryHeightContext>
@@ -140,11 +141,11 @@ function SheetBackground(): ReactElement {
 
 const styles = StyleSheet.create({
   handle: { height: HANDLE_HEIGHT, alignItems: "center", justifyContent: "center" },
-  content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
   summary: { paddingBottom: spacing.xs },
 });
 
 const useThemedStyles = createThemedStyles((colors) => ({
+  content: { gap: spacing.sm, paddingHorizontal: spacing.lg, backgroundColor: colors.surface },
   background: {
     position: "absolute",
     inset: 0,

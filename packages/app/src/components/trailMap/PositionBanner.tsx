@@ -6,21 +6,14 @@ import { formatMiles } from "@sassafras/shared/units/format";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 
-import { getAdapters } from "../../adapters/registry";
 import { formatAge } from "../../domain/guidanceText";
 import { useStaleFixAge } from "../../hooks/useStaleFixAge";
-import { showToast } from "../../services/prompts";
+import { openSettings } from "../../services/links";
 import type { LocationState } from "../../stores/locationStore";
 import type { BannerProps } from "../ui";
 import { MapBanner } from "./MapBanner";
 
-const SETTINGS_ACTION = {
-  label: "Settings",
-  onPress: () =>
-    void getAdapters()
-      .linking.openSettings()
-      .catch(() => showToast("Settings could not be opened.")),
-};
+const SETTINGS_ACTION = { label: "Settings", onPress: openSettings };
 
 interface PositionBannerProps {
   preserve: Preserve;
@@ -37,11 +30,11 @@ function describeMissingAccess({
     case "undetermined":
       return {
         title,
-        message: "Allow location to see yourself on the map.",
+        footnote: "Allow location to see yourself on the map.",
         action: SETTINGS_ACTION,
       };
     case "servicesDisabled":
-      return { title, message: "Location is turned off on this phone.", action: SETTINGS_ACTION };
+      return { title, footnote: "Location is turned off on this phone.", action: SETTINGS_ACTION };
     default:
       return undefined;
   }
@@ -56,22 +49,23 @@ function describePosition(
   if (isInaccurate && location.isApproximate) {
     return {
       title: "Finding your position…",
-      message: "Turn on precise location to see yourself on the trail.",
+      footnote: "Turn on precise location to see yourself on the trail.",
       action: SETTINGS_ACTION,
     };
   }
-  if (isInaccurate) return { title: "Finding your position…", message: "The signal is weak here." };
+  if (isInaccurate)
+    return { title: "Finding your position…", footnote: "The signal is weak here." };
   if (!position) {
     if (location.status === "checking") return undefined;
     return location.status === "unavailable"
-      ? { title: "Position unavailable", message: "The map still works." }
+      ? { title: "Position unavailable", footnote: "The map still works." }
       : { title: "Finding your position…" };
   }
 
   if (staleAgeMs !== undefined) {
     return {
       tone: "warning",
-      title: location.status === "unavailable" ? "Position unavailable" : "No GPS signal.",
+      title: "No GPS signal.",
       message: `Your position is from ${formatAge(staleAgeMs)} ago.`,
     };
   }

@@ -1,4 +1,5 @@
 import { getDistanceMeters, type LatLng } from "@sassafras/shared/geo/distance";
+import { STATE_NAMES } from "@sassafras/shared/preserves/species";
 import { findNearestOpenTrail } from "@sassafras/shared/trails/nearestTrail";
 import { findNearestLot } from "@sassafras/shared/trails/parking";
 import { toPosition } from "@sassafras/shared/trails/position";
@@ -14,7 +15,6 @@ import { openLink } from "../../services/links";
 import { spacing } from "../../theme";
 import { Banner, Button, Card, ModalSheet, SectionLabel, Text } from "../ui";
 
-const STATE_NAMES = { PA: "Pennsylvania", NJ: "New Jersey" } as const;
 const ON_TRAIL_METERS = 25;
 
 interface WhereAmIProps {

@@ -5,12 +5,12 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { getAdapters } from "../../adapters/registry";
-import { useTrack } from "../../hooks/useTrack";
+import { type TrackState, useTrack } from "../../hooks/useTrack";
 import { showToast } from "../../services/prompts";
 import { useBundle } from "../../stores/feedStore";
 import { useWalk, type Walk } from "../../stores/walkStore";
 import { spacing } from "../../theme";
-import { Button, Card, Row, Text } from "../ui";
+import { Button, Card, Text } from "../ui";
 import { TrackMap } from "./TrackMap";
 import { WalkSummaryRow } from "./WalkSummaryRow";
 
@@ -27,6 +27,12 @@ function exportGpx(walk: Walk, preserveName: string, points: TrackPoint[]): void
     .catch(() => showToast("The track could not be exported. Try again."));
 }
 
+function getNote(walk: Walk, track: TrackState): string | undefined {
+  if (track.status === "missing") return "The track is no longer on this phone.";
+  if (track.status === "loaded" && track.points.length < 2) return "No track was recorded.";
+  return walk.isPartial ? "Parts walked without the map or GPS are left out." : undefined;
+}
+
 /** A finished walk: its track on a map, its figures and its GPX export. */
 export function WalkCard({ walkId }: { walkId: string }): ReactElement | null {
   const walk = useWalk(walkId);
@@ -35,14 +41,7 @@ export function WalkCard({ walkId }: { walkId: string }): ReactElement | null {
   if (!walk) return null;
 
   const points = track.status === "loaded" && track.points.length >= 2 ? track.points : undefined;
-  function getNote(): string | undefined {
-    if (track.status === "missing") return "The track is no longer on this phone.";
-    if (track.status === "loaded" && !points) return "No track was recorded on this walk.";
-    return walk?.isPartial
-      ? "Stretches walked without the map or a signal are left out."
-      : undefined;
-  }
-  const note = getNote();
+  const note = getNote(walk, track);
 
   return (
     <Card style={styles.card}>
@@ -52,22 +51,20 @@ export function WalkCard({ walkId }: { walkId: string }): ReactElement | null {
         </View>
       )}
       <View style={styles.body}>
-        <Row shouldWrap style={styles.figures}>
-          <WalkSummaryRow walk={walk} />
-          {points && (
-            <Button
-              label="Export GPX"
-              icon="share-outline"
-              variant="tonal"
-              isCompact
-              onPress={() => exportGpx(walk, preserveName, points)}
-            />
-          )}
-        </Row>
+        <WalkSummaryRow walk={walk} />
         {note && (
           <Text variant="caption" color="textMuted">
             {note}
           </Text>
+        )}
+        {points && (
+          <Button
+            label="Export GPX"
+            icon="share-outline"
+            variant="tonal"
+            isCompact
+            onPress={() => exportGpx(walk, preserveName, points)}
+          />
         )}
       </View>
     </Card>
@@ -78,5 +75,4 @@ const styles = StyleSheet.create({
   card: { padding: 0, overflow: "hidden" },
   map: { height: MAP_HEIGHT },
   body: { gap: spacing.sm, padding: spacing.md },
-  figures: { justifyContent: "space-between" },
 });
