@@ -4,6 +4,7 @@ import { useState, type ReactElement } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { UpcomingEvents } from "../components/events/UpcomingEvents";
 import { NoticeBanners } from "../components/notices/NoticeBanners";
 import { PackButton } from "../components/packs/PackButton";
 import { DETAIL_HEADER_HEIGHT, DetailHeader } from "../components/preserveDetail/DetailHeader";
@@ -58,6 +59,7 @@ export function PreserveScreen({ bundle }: { bundle: PreserveBundle }): ReactEle
           <WeatherStrip preserveId={preserveId} />
           <PreserveOverview preserve={preserve} />
           <TrailSection bundle={bundle} />
+          <UpcomingEvents preserveId={preserveId} />
           <SpeciesSections species={bundle.species} />
           <VisitingSection preserve={preserve} />
         </View>

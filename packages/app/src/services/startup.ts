@@ -2,8 +2,11 @@ import { configureClient } from "@sassafras/shared/api";
 
 import { registerAdapters } from "../adapters/registry";
 import type { Adapters, Unsubscribe } from "../adapters/types";
+import { startAccount } from "./account/session";
+import { startEvents } from "./events/eventServices";
 import { loadFavorites } from "./favorites";
 import { startFeed } from "./feed/feedSynchronization";
+import { startLiveUpdates } from "./liveUpdates";
 import { startNetworkMonitor } from "./network";
 import { loadPacks } from "./packs/packStartup";
 import { loadParkingChoices } from "./parking";
@@ -16,8 +19,13 @@ export async function startServices(adapters: Adapters, apiBaseUrl: string): Pro
   registerAdapters(adapters);
   configureClient(apiBaseUrl);
 
-  const stopNetworkMonitor = await startNetworkMonitor();
-  const stopFeed = await startFeed();
+  const stops = [
+    await startNetworkMonitor(),
+    await startFeed(),
+    await startAccount(),
+    await startEvents(),
+    startLiveUpdates(),
+  ];
   await Promise.all([
     loadPacks(),
     loadFavorites(),
@@ -27,5 +35,5 @@ export async function startServices(adapters: Adapters, apiBaseUrl: string): Pro
     loadWeather(),
   ]);
 
-  return () => [stopNetworkMonitor, stopFeed].forEach((stop) => stop());
+  return () => stops.forEach((stop) => stop());
 }

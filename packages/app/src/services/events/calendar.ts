@@ -1,0 +1,31 @@
+import type { Event, Preserve } from "@sassafras/shared/api";
+
+import { getAdapters } from "../../adapters/registry";
+import { confirm, showToast } from "../prompts";
+
+async function offerSettings(): Promise<void> {
+  const shouldOpenSettings = await confirm({
+    title: "Allow calendar access",
+    message: "To add events to your calendar, allow Sassafras to use it in Settings.",
+    confirmLabel: "Open Settings",
+    cancelLabel: "Not now",
+  });
+  if (shouldOpenSettings) await getAdapters().linking.openSettings();
+}
+
+/** Opens the system's form for a calendar entry. Never rejects. */
+export async function addToCalendar(event: Event, preserve: Preserve | undefined): Promise<void> {
+  try {
+    const result = await getAdapters().calendar.addEntry({
+      title: event.title,
+      startsAt: new Date(event.startsAt),
+      endsAt: new Date(event.endsAt),
+      location: preserve ? `${preserve.name}, ${preserve.state} ${preserve.zip}`.trim() : "",
+      notes: event.description,
+    });
+    if (result === "saved") showToast("Added to your calendar");
+    if (result === "denied") await offerSettings();
+  } catch {
+    showToast("No calendar app could be opened.");
+  }
+}
