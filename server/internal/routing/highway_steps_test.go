@@ -54,8 +54,8 @@ func TestAnEntranceIsARampAndThenAMerge(t *testing.T) {
 func TestAnExitCanBeOnTheLeft(t *testing.T) {
 	m := drawnMap{
 		Drawing: `
-		p-------e-f
-		|
+		p---------f
+		|       e |
 		a-1-b-----c`,
 		Ways: ways{"abc": "highway=motorway", "bef": "highway=motorway_link, oneway=yes", "cfpa": "maxspeed=1"},
 	}
