@@ -24,11 +24,14 @@ export async function runWithLock<T>(targetPath: string, action: () => Promise<T
     console.log(`Waiting for another process to finish ${targetPath}...`);
   }
   await lockfile.lock(targetPath, LOCK_OPTIONS);
+  // proper-lockfile's own exit hook is overwritten by that of execa, so Ctrl-C would leave the lock.
+  const release = (): void => lockfile.unlockSync(targetPath, { realpath: false });
+  process.once("exit", release);
   try {
     return await action();
   } finally {
-    // Synchronous, so that an exit after Ctrl-C cannot interrupt it and leave the lock behind.
-    lockfile.unlockSync(targetPath, { realpath: false });
+    process.off("exit", release);
+    release();
   }
 }
 
