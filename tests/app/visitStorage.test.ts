@@ -1,8 +1,10 @@
 import { sharePhoto } from "@sassafras/app/src/services/photoSharing";
 import { importPhoto } from "@sassafras/app/src/services/visitPhotos";
 import { deleteVisit, loadVisits, saveDraft } from "@sassafras/app/src/services/visits";
+import { finishWalk, startWalk } from "@sassafras/app/src/services/walkRecorder";
 import { usePromptStore } from "@sassafras/app/src/stores/promptStore";
 import { findVisit, useVisitStore } from "@sassafras/app/src/stores/visitStore";
+import { useWalkStore } from "@sassafras/app/src/stores/walkStore";
 
 import { createImages, createVisitPhone, listPhotoFiles, storeVisit } from "./support/visits";
 
@@ -119,4 +121,18 @@ test("deleting a visit deletes its own photos only", async () => {
   await deleteVisit(findVisit("deleted")!);
 
   expect(await phone.adapters.fileSystem.listDirectory("visits")).toEqual(["kept"]);
+});
+
+test("deleting a visit deletes its recorded walk and track", async () => {
+  const phone = await createVisitPhone();
+  await startWalk("oak-hill");
+  const walk = (await finishWalk(undefined))!;
+  await storeVisit("visit", 0, { walk: { id: walk.id, distanceMeters: 0 } });
+  const listTrackFiles = () => phone.controls.listFiles().filter((path) => path.includes(walk.id));
+  expect(listTrackFiles()).toHaveLength(1);
+
+  await deleteVisit(findVisit("visit")!);
+
+  expect(useWalkStore.getState().finishedWalks).toEqual([]);
+  expect(listTrackFiles()).toEqual([]);
 });
