@@ -30,7 +30,7 @@ function exportBundles(): void {
     cwd: APP_DIRECTORY,
     env: {
       ...process.env,
-      ...easConfig.build.preview.env,
+      ...easConfig.build.development.env,
       EXPO_OFFLINE: "1",
       EXPO_NO_TELEMETRY: "1",
     },
