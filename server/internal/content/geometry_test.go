@@ -167,6 +167,14 @@ func TestADerivedBlazeNeverTakesAChosenOne(t *testing.T) {
 	require.Equal(t, []string{"CR", "C"}, []string{trails[0].Blaze, trails[1].Blaze})
 }
 
+func TestADerivedBlazeIsNeverTheParkingSymbol(t *testing.T) {
+	directory := contenttest.NewDirectory(t)
+	directory.Replace(contenttest.SettingsPath, "Creek Trail", "Pond Path")
+	directory.Replace(contenttest.TrailsPath, "Creek Trail", "Pond Path")
+
+	require.Equal(t, "PP", readBundle(t, directory).Trails[0].Blaze)
+}
+
 func TestTheLegendListsOnlyWhatTheMapDraws(t *testing.T) {
 	var entries []string
 	for _, item := range readBundle(t, contenttest.NewDirectory(t)).Legend {

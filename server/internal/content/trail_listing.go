@@ -12,7 +12,11 @@ import (
 	"sassafras/internal/contract"
 )
 
-const maxBlazeLength = 2
+const (
+	maxBlazeLength = 2
+	// parkingSymbol marks parking lots on the map, so it is never a derived blaze.
+	parkingSymbol = "P"
+)
 
 var difficultyChoices = choices[contract.Difficulty]{
 	values:   []contract.Difficulty{contract.DifficultyEasy, contract.DifficultyModerate, contract.DifficultyHard},
@@ -62,6 +66,7 @@ func readTrailListing(list yamlValue, preserveID string) []listedTrail {
 		}
 	}
 	// Derived blazes come last, so that none takes a blaze that the publisher chose.
+	usedBlazes[parkingSymbol] = true
 	for index := range listing {
 		if trail := &listing[index].trail; trail.Blaze == "" {
 			trail.Blaze = deriveBlaze(trail.Name, usedBlazes)
