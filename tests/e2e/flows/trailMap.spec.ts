@@ -3,6 +3,7 @@ import type { Position } from "@sassafras/shared/api";
 
 import { expect, test } from "../support/fixtures";
 import {
+  expandSheet,
   fetchBundle,
   getPointAlong,
   getTimeToday,
@@ -55,6 +56,22 @@ test("acceptance check 4: the trail map works offline after a restart", async ({
       await expect.poll(() => map.getUserLocation()).toMatchObject(getPointAlong(line, 110));
     });
   }
+
+  await test.step("a fix leaves the sheet expanded", async () => {
+    await expandSheet(page);
+    await device.moveTo(getPointAlong(line, 120));
+    await expect.poll(() => map.getUserLocation()).toMatchObject(getPointAlong(line, 120));
+    await expect(page.getByRole("button", { name: "Show less" })).toBeVisible();
+  });
+
+  await test.step("the sensors stop in the background", async () => {
+    await app.setForeground(false);
+    await expect
+      .poll(() => device.getState())
+      .toMatchObject({ positionWatchCount: 0, headingWatchCount: 0 });
+    await app.setForeground(true);
+    await expect.poll(() => device.getState()).toMatchObject({ positionWatchCount: 1 });
+  });
 
   await test.step("the sensors stop when the screen is left", async () => {
     await pressButton(page, "Back");

@@ -141,6 +141,7 @@ export function TrailMapScreen({ bundle, initialTrailId }: TrailMapScreenProps):
         closedTrailIds={closedTrailIds}
         selection={selection}
         position={position}
+        targetLotId={targetLot?.id}
         walkBack={isGuiding ? walkBack : undefined}
         onSelect={selectOnMap}
         onPan={() => setTarget({ kind: "free" })}

@@ -5,7 +5,6 @@ import type { Chain } from "./lineMerging";
 import { toPosition } from "./position";
 
 const BLAZE_SPACING_POINTS = 170;
-const MIN_CHAIN_POINTS = 30;
 const MARKER_SIZE_POINTS = 30;
 /** Blazes of the same trails keep this distance, also across chains and switchbacks. */
 const REPEAT_CLEARANCE_POINTS = 100;
@@ -15,6 +14,11 @@ export type PlacedMarker = { id: string; position: Position } & (
 );
 
 type BlazeMarker = Extract<PlacedMarker, { kind: "blaze" }>;
+
+/** A row of blazes needs a longer chain, or it would hide the lanes that it labels. */
+function getMinChainPoints(trailIds: readonly string[]): number {
+  return MARKER_SIZE_POINTS * (trailIds.length === 1 ? 1 : 2 * trailIds.length);
+}
 
 function createBlazeMarkers(
   ruler: CheapRuler,
@@ -27,7 +31,9 @@ function createBlazeMarkers(
       chainIndex,
       lengthMeters: ruler.lineDistance(chain.coordinates),
     }))
-    .filter(({ lengthMeters }) => lengthMeters >= MIN_CHAIN_POINTS * metersPerPoint)
+    .filter(
+      ({ trailIds, lengthMeters }) => lengthMeters / metersPerPoint >= getMinChainPoints(trailIds),
+    )
     .sort((a, b) => a.trailIds.length - b.trailIds.length || b.lengthMeters - a.lengthMeters)
     .flatMap(({ trailIds, coordinates, chainIndex, lengthMeters }) => {
       const count = Math.ceil(lengthMeters / (BLAZE_SPACING_POINTS * metersPerPoint));
@@ -80,7 +86,8 @@ export function layOutMarkers(
   const blazes = createBlazeMarkers(ruler, chains, metersPerPoint);
   placed.push(...createPoiMarkers((poi) => poi.id === pinnedPoiId));
   for (const blaze of blazes) {
-    if (!placed.some((other) => hasSameTrails(blaze, other))) placeIfClear(blaze);
+    const labeledIds = placed.flatMap((other) => (other.kind === "blaze" ? other.trailIds : []));
+    if (blaze.trailIds.some((id) => !labeledIds.includes(id))) placeIfClear(blaze);
   }
   // A marker that is already placed collides with itself, so it is not placed twice.
   createPoiMarkers((poi) => poi.kind === "parking").forEach(placeIfClear);

@@ -27,7 +27,7 @@ export function DaylightPill({ daylight, now }: { daylight: Daylight; now: Date 
 const useStyles = createThemedStyles((colors) => ({
   pill: {
     flexDirection: "row",
-    flexShrink: 1,
+    maxWidth: "78%",
     alignItems: "center",
     gap: 6,
     minHeight: 36,

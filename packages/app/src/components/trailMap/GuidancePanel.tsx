@@ -1,9 +1,8 @@
 import type { PointOfInterest } from "@sassafras/shared/api";
-import { getDistanceMeters } from "@sassafras/shared/geo/distance";
 import type { TurnDirection } from "@sassafras/shared/trails/maneuvers";
 import type { TrailModel } from "@sassafras/shared/trails/trailModel";
 import { formatDuration, formatShortDistance } from "@sassafras/shared/units/format";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
@@ -12,7 +11,7 @@ import { useAnnouncement } from "../../hooks/useAnnouncement";
 import type { WalkBack } from "../../hooks/useWalkBack";
 import { radii, sizes, spacing, useTheme } from "../../theme";
 import { Banner, Icon, Row, Text } from "../ui";
-import { ChoiceRow } from "./ChoiceRow";
+import { LotPicker } from "./LotPicker";
 import { SheetSummary } from "./MapSheet";
 import { TrailBlaze } from "./TrailBlaze";
 
@@ -78,10 +77,6 @@ export function GuidancePanel({
   walkBack,
   onChooseLot,
 }: GuidancePanelProps): ReactElement {
-  // Sorted once, so that the chips do not move under the user's thumb.
-  const [lots] = useState(() =>
-    [...model.lots].sort((a, b) => getDistanceMeters(lot, a) - getDistanceMeters(lot, b)),
-  );
   const instruction =
     walkBack && getInstruction(walkBack.tree, walkBack.route, model.bundle.trails, lot.name);
   useAnnouncement(instruction?.announcement);
@@ -102,8 +97,8 @@ export function GuidancePanel({
           {instruction?.trail && <TrailBlaze trail={instruction.trail} size={34} />}
         </Row>
         {instruction?.caution && <Banner tone="warning" message={instruction.caution} />}
-        {lots.length > 1 && (
-          <ChoiceRow label="Parked at" options={lots} selectedId={lot.id} onChoose={onChooseLot} />
+        {model.lots.length > 1 && (
+          <LotPicker lots={model.lots} targetLot={lot} onChoose={onChooseLot} />
         )}
       </View>
     </SheetSummary>

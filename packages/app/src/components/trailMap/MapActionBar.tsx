@@ -1,12 +1,10 @@
 import type { ReactElement } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useIsNarrowWindow } from "../../hooks/useIsNarrowWindow";
 import { createThemedStyles, spacing } from "../../theme";
 import { Button, type IconName } from "../ui";
-
-/** In a narrower window, the labels need the space that the icons take. */
-const MIN_WIDTH_FOR_ICONS = 360;
 
 interface MapActionBarProps {
   isRecording: boolean;
@@ -22,9 +20,8 @@ export function MapActionBar(props: MapActionBarProps): ReactElement {
   const { isRecording, isGuiding } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { width, fontScale } = useWindowDimensions();
-  const getIcon = (name: IconName): IconName | undefined =>
-    width / fontScale >= MIN_WIDTH_FOR_ICONS ? name : undefined;
+  const isNarrow = useIsNarrowWindow();
+  const getIcon = (name: IconName): IconName | undefined => (isNarrow ? undefined : name);
 
   return (
     <View

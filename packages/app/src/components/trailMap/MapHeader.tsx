@@ -77,6 +77,6 @@ const styles = StyleSheet.create({
     pointerEvents: "box-none",
   },
   bar: { justifyContent: "space-between", pointerEvents: "box-none" },
-  // Centers the pill, and shrinks before it does.
-  spacer: { width: sizes.touchTarget, flexShrink: 100 },
+  // Centers the pill where there is room.
+  spacer: { width: sizes.touchTarget, flexShrink: 1 },
 });

@@ -21,7 +21,7 @@ const SWATCH = { width: 32, height: 20 };
 
 function LineKey({ label, stroke }: { label: string; stroke: Stroke }): ReactElement {
   return (
-    <Row style={styles.lineKey}>
+    <Row>
       <View aria-hidden style={styles.swatch}>
         <Svg {...SWATCH}>
           <Line
@@ -60,7 +60,7 @@ export function MapKey({
   const pois = [...model.lots, ...model.bundle.pois.filter((poi) => poi.kind !== "parking")];
   return (
     <>
-      <Row shouldWrap>
+      <Row shouldWrap style={styles.lineKeys}>
         {hasPaths && <LineKey label="Unblazed path" stroke={PATH_STROKE} />}
         <LineKey label="Boundary" stroke={BOUNDARY_STROKE} />
         {hasClosedTrails && <LineKey label="Closed trail" stroke={CLOSED_STROKE} />}
@@ -86,6 +86,6 @@ export function MapKey({
 }
 
 const styles = StyleSheet.create({
-  lineKey: { marginRight: spacing.sm },
+  lineKeys: { columnGap: spacing.lg, paddingTop: spacing.sm },
   swatch: { borderRadius: radii.small, backgroundColor: trailMapColors.preserveFill },
 });

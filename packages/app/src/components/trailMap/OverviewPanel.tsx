@@ -3,6 +3,7 @@ import type { TrailModel } from "@sassafras/shared/trails/trailModel";
 import { memo, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
+import { useIsNarrowWindow } from "../../hooks/useIsNarrowWindow";
 import { useIsRecording } from "../../stores/walkStore";
 import { sizes, spacing } from "../../theme";
 import { NoticeBanners } from "../notices/NoticeBanners";
@@ -30,6 +31,7 @@ export const OverviewPanel = memo(function OverviewPanel({
 }: OverviewPanelProps): ReactElement {
   const { preserve, trails } = model.bundle;
   const isRecording = useIsRecording(preserve.id);
+  const isNarrow = useIsNarrowWindow();
   const legend = (
     <TrailLegend trails={trails} closedTrailIds={closedTrailIds} onSelectTrail={onSelectTrail} />
   );
@@ -44,7 +46,7 @@ export const OverviewPanel = memo(function OverviewPanel({
           {isRecording ? (
             <Pill label="Recording" tone="danger" icon="radio-button-on" />
           ) : (
-            <PackPill preserveId={preserve.id} />
+            <PackPill preserveId={preserve.id} isCompact={isNarrow} />
           )}
         </Row>
         {isRecording ? <ActiveWalkSummary /> : legend}

@@ -45,6 +45,7 @@ interface TrailMapCanvasProps {
   closedTrailIds: readonly string[];
   selection: Selection | undefined;
   position: TrackedPosition | undefined;
+  targetLotId: string | undefined;
   /** Set while guidance is on. */
   walkBack: WalkBack | undefined;
   /** Must keep its identity between renders. */
@@ -98,6 +99,7 @@ export function TrailMapCanvas(props: TrailMapCanvasProps): ReactElement {
     closedTrailIds,
     activePoiId: selection?.kind === "poi" ? selection.id : walkBack?.lot.id,
     metersPerPoint,
+    targetLotId: props.targetLotId,
     visibleBounds: viewport?.bounds,
     onSelect,
   });

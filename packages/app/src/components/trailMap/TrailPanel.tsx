@@ -12,8 +12,7 @@ import { DIFFICULTY_LABELS, formatTrailLength, getColorName } from "../../domain
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { spacing, type Tone } from "../../theme";
 import { NoticeBanners } from "../notices/NoticeBanners";
-import { Icon, Pill, Row, type Stat, StatRow, Text } from "../ui";
-import { ChoiceRow } from "./ChoiceRow";
+import { Chip, Icon, Pill, Row, type Stat, StatRow, Text } from "../ui";
 import { ElevationProfile } from "./ElevationProfile";
 import { SheetSummary } from "./MapSheet";
 import { PanelHeader } from "./PanelHeader";
@@ -68,12 +67,16 @@ export function TrailPanel(props: TrailPanelProps): ReactElement {
           onClose={props.onClose}
         />
         {offeredTrails.length > 1 && (
-          <ChoiceRow
-            label="Trails here"
-            options={offeredTrails}
-            selectedId={trail.id}
-            onChoose={props.onChoose}
-          />
+          <Row shouldWrap role="group" aria-label="Trails here" style={styles.offers}>
+            {offeredTrails.map((offered) => (
+              <Chip
+                key={offered.id}
+                label={offered.name}
+                isSelected={offered.id === trail.id}
+                onPress={() => props.onChoose(offered)}
+              />
+            ))}
+          </Row>
         )}
         <NoticeBanners preserveId={trail.preserveId} trailId={trail.id} />
         <StatRow stats={getStats(trail)} />
@@ -100,5 +103,6 @@ export function TrailPanel(props: TrailPanelProps): ReactElement {
 
 const styles = StyleSheet.create({
   content: { gap: 10, paddingBottom: spacing.sm },
+  offers: { rowGap: 0 },
   note: { flex: 1 },
 });

@@ -66,7 +66,7 @@ function describeSurroundings(
   const parking = findNearestLot(lots, fix);
   if (parking) {
     const distance = formatShortDistance(parking.distanceMeters);
-    sentences.push(`The nearest parking is ${parking.lot.name}, ${distance} away.`);
+    sentences.push(`${parking.lot.name} is ${distance} away.`);
   }
   return sentences.join(" ");
 }

@@ -18,6 +18,8 @@ interface TrailMarkerOptions {
   closedTrailIds: readonly string[];
   /** Always shown, and highlighted. */
   activePoiId: string | undefined;
+  /** Always shown while no other point is active. */
+  targetLotId: string | undefined;
   metersPerPoint: number;
   visibleBounds: Bounds | undefined;
   onSelect: (selection: Selection | undefined) => void;
@@ -73,16 +75,17 @@ function isNearBounds({ position: { lat, lng } }: MapMarker, bounds: Bounds): bo
 /** The blazes and points of interest around the viewport. A pan changes no marker that stays. */
 export function useTrailMarkers(options: TrailMarkerOptions): MapMarker[] {
   const { model, closedTrailIds, activePoiId, metersPerPoint, visibleBounds, onSelect } = options;
+  const pinnedPoiId = activePoiId ?? options.targetLotId;
   const markers = useMemo(
     () =>
       layOutMarkers(
         model.network.ruler,
         model.chains,
         model.bundle.pois,
-        activePoiId,
+        pinnedPoiId,
         metersPerPoint,
       ).map((marker) => createMarker(marker, { model, closedTrailIds, activePoiId, onSelect })),
-    [model, closedTrailIds, activePoiId, metersPerPoint, onSelect],
+    [model, closedTrailIds, activePoiId, pinnedPoiId, metersPerPoint, onSelect],
   );
   return useMemo(
     () => (visibleBounds ? markers.filter((marker) => isNearBounds(marker, visibleBounds)) : []),
