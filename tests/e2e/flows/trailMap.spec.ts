@@ -26,6 +26,8 @@ test("acceptance check 4: the trail map works offline after a restart", async ({
 }) => {
   const bundle = await fetchBundle(backend.apiUrl, "monarch-point");
   const line = getTrailLine(bundle, bundle.trails[0]!.name);
+  const expectDotAt = (meters: number) =>
+    expect.poll(() => map.getUserLocation()).toMatchObject({ ...getPointAlong(line, meters) });
   await app.open("/preserves/monarch-point");
   await pressButton(page, /^Download for offline/);
   await expect(page.getByRole("button", { name: "Saved offline" })).toBeVisible();
@@ -51,16 +53,16 @@ test("acceptance check 4: the trail map works offline after a restart", async ({
         expect(colors).toContain(trail.colorHex);
         await expect(page.getByRole("button", { name: `${trail.name},` })).toBeAttached();
       }
-      await expect.poll(() => map.getUserLocation()).toMatchObject(getPointAlong(line, 100));
+      await expectDotAt(100);
       await device.moveTo(getPointAlong(line, 110));
-      await expect.poll(() => map.getUserLocation()).toMatchObject(getPointAlong(line, 110));
+      await expectDotAt(110);
     });
   }
 
   await test.step("a fix leaves the sheet expanded", async () => {
     await expandSheet(page);
     await device.moveTo(getPointAlong(line, 120));
-    await expect.poll(() => map.getUserLocation()).toMatchObject(getPointAlong(line, 120));
+    await expectDotAt(120);
     await expect(page.getByRole("button", { name: "Show less" })).toBeVisible();
   });
 

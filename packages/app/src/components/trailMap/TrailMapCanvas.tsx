@@ -62,7 +62,7 @@ function createPreserveFill({ bundle }: TrailModel): MapPolygon[] {
 }
 
 /** The map with its overlays. Trail lines depend on neither the position nor the heading. */
-export function TrailMapCanvas(props: TrailMapCanvasProps): ReactElement {
+export function TrailMapCanvas({ mapRef, ...props }: TrailMapCanvasProps): ReactElement {
   const { model, closedTrailIds, selection, position, walkBack, onSelect } = props;
   const { preserve } = model.bundle;
   const tiles = usePreserveTiles(preserve.id);
@@ -111,7 +111,7 @@ export function TrailMapCanvas(props: TrailMapCanvasProps): ReactElement {
 
   return (
     <BaseMap
-      ref={props.mapRef}
+      ref={mapRef}
       accessibilityLabel={`Trail map of ${preserve.name}`}
       tiles={tiles}
       initialBounds={props.initialBounds}
