@@ -1,19 +1,32 @@
 import type { LiveMessage } from "@sassafras/shared/api";
+import { AppState } from "react-native";
 
 import type { Unsubscribe } from "../adapters/types";
-import { useRegistrationStore } from "../stores/registrationStore";
+import { useAccountStore } from "../stores/accountStore";
+import { getUserRecords } from "../stores/registrationStore";
 import { setSeatsLeft } from "./events/eventFeed";
 import { refreshEventsAndRegistrations } from "./events/eventServices";
 import { synchronizeRegistrations } from "./events/registrationSynchronization";
 import { synchronizeFeed } from "./feed/feedSynchronization";
 import { startLiveSocket } from "./liveSocket";
 
+/** A promotion that takes exactly the freed seats changes no count, so no message announces it. */
+const WAITLIST_POLL_INTERVAL_MS = 30_000;
+
+function getWaitlistedEventIds(): string[] {
+  return getUserRecords(useAccountStore.getState().profile?.id)
+    .filter(({ state }) => state === "waitlisted")
+    .map(({ eventId }) => eventId);
+}
+
+function pollWaitlist(): void {
+  const isForeground = AppState.currentState !== "background";
+  if (isForeground && getWaitlistedEventIds().length > 0) void synchronizeRegistrations();
+}
+
 function handleSeatChange(eventId: string, seatsLeft: number): void {
   setSeatsLeft(eventId, seatsLeft);
-  const isWaitlisted = useRegistrationStore
-    .getState()
-    .records.some((record) => record.eventId === eventId && record.state === "waitlisted");
-  if (isWaitlisted) void synchronizeRegistrations();
+  if (getWaitlistedEventIds().includes(eventId)) void synchronizeRegistrations();
 }
 
 function handleMessage({ type, eventId, seatsLeft }: LiveMessage): void {
@@ -29,5 +42,10 @@ function handleOpen(): void {
 
 /** Applies seat counts, event changes and new releases, which include closures, as they happen. */
 export function startLiveUpdates(): Unsubscribe {
-  return startLiveSocket({ onOpen: handleOpen, onMessage: handleMessage });
+  const stopSocket = startLiveSocket({ onOpen: handleOpen, onMessage: handleMessage });
+  const pollTimer = setInterval(pollWaitlist, WAITLIST_POLL_INTERVAL_MS);
+  return () => {
+    stopSocket();
+    clearInterval(pollTimer);
+  };
 }

@@ -59,6 +59,6 @@ export function formatEventHours(event: Event): string {
   const start = new Date(event.startsAt);
   const end = new Date(event.endsAt);
   const isSameDay = getEasternDate(start) === getEasternDate(end);
-  const endText = formatTime(end, isSameDay ? "h:mm a" : "MMM d, h:mm a");
-  return `${formatEastern(start, "h:mm a")} – ${endText}`;
+  const endDate = isSameDay ? "" : `${formatEastern(end, "MMM d")}, `;
+  return `${formatTime(start)} – ${endDate}${formatTime(end)}`;
 }

@@ -1,7 +1,7 @@
 import type { Event } from "@sassafras/shared/api";
 import { isTakingPlace } from "@sassafras/shared/events/eventState";
 import { formatEventDate } from "@sassafras/shared/events/schedule";
-import { formatTime } from "@sassafras/shared/time/format";
+import { formatEastern, formatTime } from "@sassafras/shared/time/format";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
@@ -45,7 +45,9 @@ export function EventCard({ event, now, hasPreserveName = true }: EventCardProps
           {event.title}
         </Text>
         <Text variant="caption" color="textMuted">
-          {[formatTime(start, "EEE h:mm a"), preserveName].filter(Boolean).join(" · ")}
+          {[`${formatEastern(start, "EEE")} ${formatTime(start)}`, preserveName]
+            .filter(Boolean)
+            .join(" · ")}
         </Text>
         <Row shouldWrap gap="xs" style={styles.pills}>
           {pills.map((pill) => (

@@ -9,6 +9,7 @@ import { StyleSheet, View } from "react-native";
 import { getSeatPill } from "../../domain/eventText";
 import { addToCalendar } from "../../services/events/calendar";
 import { spacing } from "../../theme";
+import { formatCounty } from "../preserves/preserveText";
 import { Button, ListRow, Row } from "../ui";
 import { StaleSeatsNote } from "./StaleSeatsNote";
 
@@ -32,9 +33,7 @@ export function EventFacts({ eventState, preserve, now }: EventFactsProps): Reac
         <ListRow
           icon="location-outline"
           title={preserve.name}
-          subtitle={
-            preserve.county ? `${preserve.county} County, ${preserve.state}` : preserve.state
-          }
+          subtitle={formatCounty(preserve)}
           onPress={() => router.push(`/preserves/${preserve.id}`)}
         />
       )}

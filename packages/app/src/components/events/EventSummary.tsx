@@ -1,5 +1,5 @@
 import type { Event } from "@sassafras/shared/api";
-import { formatTime } from "@sassafras/shared/time/format";
+import { formatEastern, formatTime } from "@sassafras/shared/time/format";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
@@ -9,12 +9,13 @@ import { Card, ListRow, Pill, PreservePhoto, Row } from "../ui";
 
 /** Reminds the user which event a form is for. */
 export function EventSummary({ event }: { event: Event }): ReactElement {
+  const start = new Date(event.startsAt);
   return (
     <Card style={styles.card}>
       <ListRow
         leading={<PreservePhoto preserveId={event.preserveId} style={styles.photo} />}
         title={event.title}
-        subtitle={formatTime(new Date(event.startsAt), "EEE, MMM d · h:mm a")}
+        subtitle={`${formatEastern(start, "EEE, MMM d")} · ${formatTime(start)}`}
       >
         <Row style={styles.pills}>
           <Pill {...getSeatPill(event)} />

@@ -1,6 +1,7 @@
 import type { Event, Preserve } from "@sassafras/shared/api";
 
 import { getAdapters } from "../../adapters/registry";
+import { openSettings } from "../links";
 import { confirm, showToast } from "../prompts";
 
 async function offerSettings(): Promise<void> {
@@ -10,7 +11,7 @@ async function offerSettings(): Promise<void> {
     confirmLabel: "Open Settings",
     cancelLabel: "Not now",
   });
-  if (shouldOpenSettings) await getAdapters().linking.openSettings();
+  if (shouldOpenSettings) openSettings();
 }
 
 /** Opens the system's form for a calendar entry. Never rejects. */
