@@ -1,6 +1,8 @@
 import { configure } from "@testing-library/react-native";
 import "react-native-gesture-handler/jestSetup";
 
+import "./webSocket";
+
 jest.mock("react-native-worklets", () => require("react-native-worklets/lib/module/mock"));
 // The library's mock, which expo-router's testing library also installs, lacks this hook.
 jest.mock("react-native-reanimated/mock", () => ({
