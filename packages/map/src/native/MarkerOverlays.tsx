@@ -1,6 +1,6 @@
-import { memo, type ReactElement } from "react";
-import { View } from "react-native";
-import { Circle, Marker } from "react-native-maps";
+import { memo, type ReactElement, useEffect, useMemo, useRef } from "react";
+import { Platform, View } from "react-native";
+import { Circle, type MapMarker as NativeMarker, Marker } from "react-native-maps";
 
 import { MAP_COLORS } from "../colors";
 import type { LatLng, MapMarker, UserLocation } from "../types";
@@ -23,8 +23,16 @@ interface MarkerOverlayProps {
 export const MarkerOverlay = memo(function MarkerOverlay(props: MarkerOverlayProps): ReactElement {
   const { marker, zIndex = MARKER_Z_INDEX, onMapPress } = props;
   const { position, content, accessibilityLabel, onPress } = marker;
+  const markerRef = useRef<NativeMarker>(null);
+
+  // Android shows a bitmap of content, and renews it only when the marker's own size changes.
+  useEffect(() => {
+    if (Platform.OS === "android") markerRef.current?.redraw();
+  }, [content]);
+
   return (
     <Marker
+      ref={markerRef}
       coordinate={toNativeLatLng(position)}
       anchor={CENTER_ANCHOR}
       zIndex={zIndex}
@@ -48,7 +56,11 @@ export function UserLocationOverlay(props: {
   onMapPress: (position: LatLng) => void;
 }): ReactElement {
   const { lat, lng, accuracyMeters, headingDegrees, label } = props.userLocation;
-  const position = { lat, lng };
+  // The dot rotates its own cone, because Apple Maps ignores a marker's rotation.
+  const content = useMemo(
+    () => <UserLocationDot headingDegrees={headingDegrees} label={label} />,
+    [headingDegrees, label],
+  );
   return (
     <>
       <AccuracyCircle lat={lat} lng={lng} accuracyMeters={accuracyMeters} />
@@ -56,10 +68,9 @@ export function UserLocationOverlay(props: {
         zIndex={USER_LOCATION_Z_INDEX}
         onMapPress={props.onMapPress}
         marker={{
-          position,
+          position: { lat, lng },
           accessibilityLabel: getUserLocationLabel({ label }),
-          // The dot rotates its own cone, because Apple Maps ignores a marker's rotation.
-          content: <UserLocationDot headingDegrees={headingDegrees} label={label} />,
+          content,
         }}
       />
     </>

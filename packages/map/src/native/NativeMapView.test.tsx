@@ -5,7 +5,12 @@ import { PixelRatio, Platform, Text } from "react-native";
 import type { MapHandle, MapLine, MapViewProps } from "../types";
 import { NativeMapView } from "./NativeMapView";
 
-const mockAnimateToRegion = jest.fn();
+const mockCommands = {
+  animateToRegion: jest.fn(),
+  animateCamera: jest.fn(),
+  setCamera: jest.fn(),
+  redraw: jest.fn(),
+};
 const mockRenderPolyline = jest.fn();
 const mockMount = jest.fn();
 
@@ -13,7 +18,7 @@ jest.mock("react-native-maps", () => {
   const { createElement, useEffect, useImperativeHandle } = require("react");
   const createMock = (testID: string) =>
     function NativeComponent({ ref, ...props }: Record<string, unknown>) {
-      useImperativeHandle(ref, () => ({ animateToRegion: mockAnimateToRegion }), []);
+      useImperativeHandle(ref, () => mockCommands, []);
       useEffect(() => void mockMount(testID, props.strokeColor), []); // eslint-disable-line react-hooks/exhaustive-deps
       if (testID === "Polyline") mockRenderPolyline();
       return createElement("View", { ...props, testID });
@@ -143,15 +148,46 @@ describe("lines", () => {
   });
 });
 
+describe("markers", () => {
+  test("a new heading renews Android's bitmap of the dot", () => {
+    const map = renderMap({ userLocation });
+    map.update({ userLocation: { ...userLocation, headingDegrees: 180 } });
+    expect(mockCommands.redraw).toHaveBeenCalledTimes(isIos ? 0 : 1);
+  });
+
+  test("a new position alone renews no bitmap", () => {
+    const map = renderMap({ userLocation });
+    map.update({ userLocation: { ...userLocation, lat: 39.831 } });
+    expect(mockCommands.redraw).not.toHaveBeenCalled();
+  });
+});
+
 describe("camera", () => {
   test("a request made before the native map is ready applies when it is", () => {
     const ref = createRef<MapHandle>();
     renderMap({ ref });
     act(() => ref.current!.centerOn({ lat: 40, lng: -75 }, 16));
     fireEvent(screen.getByTestId("MapView"), "mapReady");
-    expect(mockAnimateToRegion.mock.calls).toEqual([
-      [expect.objectContaining({ latitude: expect.closeTo(40, 4) }), 0],
-    ]);
+    const center = expect.objectContaining({ latitude: expect.closeTo(40, 4) });
+    expect(mockCommands.animateToRegion.mock.calls).toEqual(isIos ? [[center, 0]] : []);
+    expect(mockCommands.setCamera.mock.calls).toEqual(isIos ? [] : [[{ center, zoom: 16 }]]);
+  });
+
+  test("a request made after the native map is ready is animated", () => {
+    const ref = createRef<MapHandle>();
+    renderMap({ ref });
+    fireEvent(screen.getByTestId("MapView"), "mapReady");
+    act(() => ref.current!.centerOn({ lat: 40, lng: -75 }, 16));
+    const command = isIos ? mockCommands.animateToRegion : mockCommands.animateCamera;
+    expect(command.mock.lastCall[1]).toEqual(isIos ? 350 : { duration: 350 });
+  });
+
+  test("an empty region is not a viewport", () => {
+    const onViewportChange = jest.fn();
+    renderMap({ onViewportChange });
+    const region = { ...coordinate, latitudeDelta: 0, longitudeDelta: 0 };
+    fireEvent(screen.getByTestId("MapView"), "regionChangeComplete", region);
+    expect(onViewportChange).not.toHaveBeenCalled();
   });
 
   test("the viewport's zoom is on the standard grid", () => {

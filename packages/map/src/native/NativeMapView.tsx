@@ -13,11 +13,11 @@ import MapView, {
   type Region,
 } from "react-native-maps";
 
-import { getCameraForBounds, type Size } from "../camera";
+import { type Camera, getCameraForBounds, type Size } from "../camera";
 import { CameraController } from "../cameraController";
 import { MAP_COLORS } from "../colors";
 import type { Bounds, LatLng, MapPolygon, MapViewProps } from "../types";
-import { getCameraDistance, toCamera, toLatLng, toRegion } from "./coordinates";
+import { getCameraDistance, toCamera, toLatLng, toNativeLatLng, toRegion } from "./coordinates";
 import { MarkerOverlay, UserLocationOverlay } from "./MarkerOverlays";
 import { PolygonOverlay, ShapeOverlays } from "./ShapeOverlays";
 import { EmptyTileOverlay, TileOverlay } from "./TileOverlay";
@@ -52,6 +52,17 @@ function getPlatformProps(props: MapViewProps, size: Size): NativeProps {
   };
 }
 
+function moveCamera(mapView: MapView, camera: Camera, size: Size, isAnimated: boolean): void {
+  if (Platform.OS === "ios") {
+    mapView.animateToRegion(toRegion(camera, size), isAnimated ? ANIMATION_DURATION_MS : 0);
+    return;
+  }
+  // On Android, a region throws until Google's view has a size. A camera needs no size.
+  const nativeCamera = { center: toNativeLatLng(camera.center), zoom: camera.zoom };
+  if (isAnimated) mapView.animateCamera(nativeCamera, { duration: ANIMATION_DURATION_MS });
+  else mapView.setCamera(nativeCamera);
+}
+
 /** The map on react-native-maps. It draws only the given tiles, never the vendor's base map. */
 export function NativeMapView({ ref, ...props }: MapViewProps): ReactElement {
   const { tiles, markers = [], userLocation, isInteractive = true } = props;
@@ -78,7 +89,7 @@ export function NativeMapView({ ref, ...props }: MapViewProps): ReactElement {
 
   function handleMapReady(): void {
     camera.attachView((target, viewSize, isAnimated) => {
-      mapView?.animateToRegion(toRegion(target, viewSize), isAnimated ? ANIMATION_DURATION_MS : 0);
+      if (mapView) moveCamera(mapView, target, viewSize, isAnimated);
       // iOS reports no region until it has started rendering.
       if (!isAnimated) camera.reportCameraAtRest(target);
     });
@@ -95,7 +106,8 @@ export function NativeMapView({ ref, ...props }: MapViewProps): ReactElement {
     isDraggingRef.current = false;
     // A pinch or a double tap is a gesture without a drag.
     if (details?.isGesture) camera.reportGesture();
-    if (size) camera.reportCameraAtRest(toCamera(region, size));
+    // A native view without a size reports an empty region, whose zoom is infinite.
+    if (size && region.longitudeDelta > 0) camera.reportCameraAtRest(toCamera(region, size));
   }
 
   return (
