@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from "expo-file-system";
+import { Directory, File, FileMode, Paths } from "expo-file-system";
 
 import type { FileSystemAdapter } from "../types";
 
@@ -22,8 +22,20 @@ export const fileSystem: FileSystemAdapter = {
   readText: async (path) => getFile(path).text(),
   readBytes: async (path) => getFile(path).bytes(),
   writeFile: async (path, content) => prepareFile(getFile(path)).write(content),
-  appendText: async (path, text) => prepareFile(getFile(path)).write(text, { append: true }),
   getAvailableBytes: async () => Paths.availableDiskSpace,
+
+  // On iOS, File.write with append raises an Objective-C exception on a full disk, which ends the
+  // app. A handle reports the same failure as an error.
+  async appendText(path, text) {
+    const file = getFile(path);
+    if (!file.exists) prepareFile(file).create();
+    const handle = file.open(FileMode.Append);
+    try {
+      handle.writeBytes(new TextEncoder().encode(text));
+    } finally {
+      handle.close();
+    }
+  },
 
   async listDirectory(path) {
     const directory = new Directory(Paths.document, path);
