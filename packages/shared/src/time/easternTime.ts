@@ -24,7 +24,8 @@ export function getUtcOffsetMinutes(instant: Date): number {
   let offsetMinutes = offsetsByHour.get(hourIndex);
   if (offsetMinutes === undefined) {
     const easternHour = Number.parseInt(hourFormat.format(instant), 10);
-    offsetMinutes = -((instant.getUTCHours() - easternHour + 24) % 24) * 60;
+    // Modulo 12, because a phone's 12-hour setting can override hour12 in the system's formatter.
+    offsetMinutes = -((instant.getUTCHours() - easternHour + 24) % 12) * 60;
     offsetsByHour.set(hourIndex, offsetMinutes);
   }
   return offsetMinutes;
