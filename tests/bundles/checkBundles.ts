@@ -7,7 +7,7 @@ import easConfig from "../../packages/app/eas.json";
 
 const MAX_BUNDLE_BYTES = 7_000_000;
 /** The faces in theme/fonts.ts. */
-const EXPECTED_FONT_COUNT = 5;
+const EXPECTED_FONT_COUNT = 6;
 const PLATFORMS = ["ios", "android"] as const;
 const APP_DIRECTORY = path.resolve("packages/app");
 const EXPORT_DIRECTORY = path.join(APP_DIRECTORY, "dist");

@@ -11,7 +11,7 @@ import {
   useState,
   type ReactElement,
 } from "react";
-import { Keyboard, StyleSheet, View, type TextInput } from "react-native";
+import { Keyboard, StyleSheet, useWindowDimensions, View, type TextInput } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { getAdapters } from "../adapters/registry";
@@ -20,15 +20,15 @@ import { LocationNotice } from "../components/mapHome/LocationNotice";
 import { NearbyPanel } from "../components/mapHome/NearbyPanel";
 import { PinCard } from "../components/mapHome/PinCard";
 import { getRegionBounds, RegionMap } from "../components/mapHome/RegionMap";
-import { Chip, IconButton, OfflinePill, Row } from "../components/ui";
+import { Chip, IconButton, OfflinePill, OverlayStatusBar, Row } from "../components/ui";
 import { ZipField } from "../components/zip/ZipField";
+import { useAndroidBack } from "../hooks/useAndroidBack";
 import { useIsScreenActive } from "../hooks/useIsScreenActive";
 import { useLocation } from "../hooks/useLocation";
-import { useOverlayStatusBar } from "../hooks/useOverlayStatusBar";
 import { useBundles } from "../stores/feedStore";
 import { sizes, spacing } from "../theme";
 
-/** The height of the zip field and the row of chips. */
+/** The height of the zip field and the row of chips, at the default text size. */
 const CONTROLS_HEIGHT = 112;
 const PIN_MARGIN = { top: 28, right: 28, bottom: 28, left: 28 };
 const NEARBY_MARGIN_METERS = 2000;
@@ -36,6 +36,7 @@ const USER_ZOOM = 10;
 
 export function MapHomeScreen(): ReactElement {
   const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
   const bundles = useBundles();
   const preserves = useMemo(() => bundles.map(({ preserve }) => preserve), [bundles]);
   const { status, fix, isApproximate, requestPermission } = useLocation();
@@ -45,14 +46,18 @@ export function MapHomeScreen(): ReactElement {
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const [isNearbyRequested, setIsNearbyRequested] = useState(false);
   const [footerHeight, setFooterHeight] = useState(0);
-  useOverlayStatusBar("dark");
 
   const selectedPreserve = preserves.find(({ id }) => id === selectedId);
   const nearbyOrigin = isNearbyRequested && bundles.length > 0 ? fix : null;
   const isNearbyVisible = nearbyOrigin !== null && !selectedPreserve;
   const padding = useMemo(
-    () => ({ top: insets.top + CONTROLS_HEIGHT, right: 0, bottom: footerHeight, left: 0 }),
-    [insets.top, footerHeight],
+    () => ({
+      top: insets.top + CONTROLS_HEIGHT * fontScale,
+      right: 0,
+      bottom: footerHeight,
+      left: 0,
+    }),
+    [insets.top, fontScale, footerHeight],
   );
 
   const offerZipSearch = useEffectEvent(() => {
@@ -85,6 +90,10 @@ export function MapHomeScreen(): ReactElement {
     setSelectedId(preserveId);
   }, []);
 
+  useAndroidBack(selectedPreserve !== undefined || isNearbyRequested, () =>
+    selectedPreserve ? setSelectedId(null) : setIsNearbyRequested(false),
+  );
+
   function showNearby(): void {
     requestPermission();
     selectPreserve(null);
@@ -93,6 +102,7 @@ export function MapHomeScreen(): ReactElement {
 
   return (
     <View style={styles.screen}>
+      <OverlayStatusBar style="dark" />
       <RegionMap
         mapRef={mapRef}
         preserves={preserves}

@@ -3,10 +3,10 @@ import { type ReactElement, useRef, useState } from "react";
 import { FlatList, type LayoutRectangle, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { Icon, type IconName, Row, Text, Touchable } from "../components/ui";
+import { Icon, type IconName, OverlayStatusBar, Row, Text, Touchable } from "../components/ui";
 import { VisitNotFound } from "../components/visits/VisitNotFound";
 import { VisitPhoto } from "../components/visits/VisitPhoto";
-import { useOverlayStatusBar } from "../hooks/useOverlayStatusBar";
+import { useAnnouncement } from "../hooks/useAnnouncement";
 import { goBack } from "../services/navigation";
 import { sharePhoto } from "../services/photoSharing";
 import { useVisit } from "../stores/visitStore";
@@ -33,17 +33,19 @@ function PhotoViewer({
   visit: Visit;
   initialIndex: number;
 }): ReactElement {
-  useOverlayStatusBar("light");
   const { photos, preserveName } = visit;
   const insets = useSafeAreaInsets();
   const listRef = useRef<FlatList>(null);
   const [index, setIndex] = useState(initialIndex);
   const [page, setPage] = useState<LayoutRectangle>();
   const photo = photos[index];
+  const positionLabel = `${index + 1} of ${photos.length}`;
+  useAnnouncement(positionLabel);
   const scrollToPhoto = (target: number): void => listRef.current?.scrollToIndex({ index: target });
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+      <OverlayStatusBar style="light" />
       <Row style={styles.bar}>
         <ViewerButton icon="close" label="Close" onPress={goBack} />
         <Text role="heading" variant="rowTitle" numberOfLines={1} isCentered style={styles.label}>
@@ -103,8 +105,8 @@ function PhotoViewer({
           isDisabled={index === 0}
           onPress={() => scrollToPhoto(index - 1)}
         />
-        <Text variant="note" aria-live="polite" isCentered style={styles.label}>
-          {`${index + 1} of ${photos.length}`}
+        <Text variant="note" isCentered style={styles.label}>
+          {positionLabel}
         </Text>
         <ViewerButton
           icon="chevron-forward"

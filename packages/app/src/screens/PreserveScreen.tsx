@@ -14,9 +14,8 @@ import { PreserveOverview } from "../components/preserveDetail/PreserveOverview"
 import { TrailSection } from "../components/preserveDetail/TrailSection";
 import { VisitingSection } from "../components/preserveDetail/VisitingSection";
 import { SpeciesSections } from "../components/species/SpeciesSections";
-import { ActionBar, Button, Row } from "../components/ui";
+import { ActionBar, Button, OverlayStatusBar, Row } from "../components/ui";
 import { WeatherStrip } from "../components/weather/WeatherStrip";
-import { useOverlayStatusBar } from "../hooks/useOverlayStatusBar";
 import { useRefreshControl } from "../hooks/useRefreshControl";
 import { synchronizeFeed } from "../services/feed/feedSynchronization";
 import { createThemedStyles, radii, spacing } from "../theme";
@@ -32,10 +31,10 @@ export function PreserveScreen({ bundle }: { bundle: PreserveBundle }): ReactEle
   const { preserve } = bundle;
   const preserveId = preserve.id;
   const photoEndOffset = photoHeight - radii.sheet - insets.top - DETAIL_HEADER_HEIGHT;
-  useOverlayStatusBar(isPastPhoto || preserve.photos.length === 0 ? null : "light");
 
   return (
     <View style={styles.screen}>
+      {!isPastPhoto && preserve.photos.length > 0 && <OverlayStatusBar style="light" />}
       <ScrollView
         refreshControl={refreshControl}
         scrollEventThrottle={32}

@@ -14,7 +14,12 @@ export function RootLayout(): ReactElement {
       <ThemeProvider>
         <StatusBar style="auto" />
         <Stack
-          screenOptions={{ headerShown: false, animation: isMotionReduced ? "fade" : "default" }}
+          screenOptions={{
+            headerShown: false,
+            animation: isMotionReduced ? "fade" : "default",
+            // iOS 26 would otherwise go back on any rightward drag, also over a map or a sheet.
+            fullScreenGestureEnabled: false,
+          }}
         />
         <PromptHost />
       </ThemeProvider>

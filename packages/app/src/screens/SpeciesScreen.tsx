@@ -10,7 +10,7 @@ import { InSeasonPill } from "../components/species/SpeciesSections";
 import { Banner, Pill, Row, Screen, Section, Text } from "../components/ui";
 import { useCurrentTime } from "../hooks/useCurrentTime";
 import { useBundles } from "../stores/feedStore";
-import { spacing } from "../theme";
+import { fontFamilies, spacing } from "../theme";
 import { NotFoundScreen } from "./NotFoundScreen";
 
 interface SpeciesScreenProps {
@@ -79,6 +79,6 @@ export function SpeciesScreen({ bundle, speciesId }: SpeciesScreenProps): ReactE
 const styles = StyleSheet.create({
   headline: { alignItems: "center", gap: spacing.xxs, paddingVertical: spacing.md },
   name: { marginTop: spacing.md },
-  scientificName: { fontStyle: "italic" },
+  scientificName: { fontFamily: fontFamilies.italic },
   pills: { justifyContent: "center", marginTop: spacing.sm },
 });

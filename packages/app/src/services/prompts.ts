@@ -1,3 +1,4 @@
+import type { Unsubscribe } from "../adapters/types";
 import { usePromptStore, type Confirmation } from "../stores/promptStore";
 
 /** Asks the user a question. Resolves to false when it is dismissed or replaced by another. */
@@ -11,6 +12,14 @@ export function confirm(confirmation: Confirmation): Promise<boolean> {
 export function answerConfirmation(isConfirmed: boolean): void {
   usePromptStore.getState().confirmation?.resolve(isConfirmed);
   usePromptStore.setState({ confirmation: null });
+}
+
+/** Counts a ModalSheet as open until the returned function is called. */
+export function registerOpenSheet(): Unsubscribe {
+  const changeCount = (change: number): void =>
+    usePromptStore.setState(({ openSheetCount }) => ({ openSheetCount: openSheetCount + change }));
+  changeCount(1);
+  return () => changeCount(-1);
 }
 
 /** Shows a short message for a few seconds. */

@@ -11,6 +11,11 @@ export interface Confirmation {
 interface PromptState {
   confirmation: (Confirmation & { resolve: (isConfirmed: boolean) => void }) | null;
   toast: { message: string } | null;
+  openSheetCount: number;
 }
 
-export const usePromptStore = create<PromptState>(() => ({ confirmation: null, toast: null }));
+export const usePromptStore = create<PromptState>(() => ({
+  confirmation: null,
+  toast: null,
+  openSheetCount: 0,
+}));

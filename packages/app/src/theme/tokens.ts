@@ -11,11 +11,16 @@ export const shadows = {
   raised: "0px 1px 3px rgba(15, 23, 42, 0.14)",
 } as const;
 
+/** iOS scales text by up to 3.6, at which a phone fits less than one word of a title on a line. */
+export const MAX_FONT_SCALE = 2;
+
 export const PRESSED_OPACITY = 0.65;
 export const DISABLED_OPACITY = 0.45;
 
+/** One family for each face. With fontStyle or fontWeight, Android falls back to the system font. */
 export const fontFamilies = {
   regular: "Inter_400Regular",
+  italic: "Inter_400Regular_Italic",
   medium: "Inter_500Medium",
   semibold: "Inter_600SemiBold",
   serif: "Fraunces_600SemiBold",

@@ -1,65 +1,15 @@
-import type { ReactElement, ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
-import { useReducedMotion } from "react-native-reanimated";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useEffect, type ReactElement } from "react";
 
-import { createThemedStyles, radii, spacing } from "../../theme";
-import { IconButton } from "./IconButton";
-import { Row } from "./Row";
-import { Text } from "./Text";
+import { registerOpenSheet } from "../../services/prompts";
+import { Prompts } from "./PromptHost";
+import { SheetFrame, type ModalSheetProps } from "./SheetFrame";
 
-interface ModalSheetProps {
-  title: string;
-  isVisible: boolean;
-  onClose: () => void;
-  children: ReactNode;
+/**
+ * A sheet over the whole screen, for a choice or a short piece of information. While open, it shows
+ * the prompts itself: it covers the root's toast, and iOS presents a modal only from the top one.
+ */
+export function ModalSheet(props: ModalSheetProps): ReactElement {
+  const { isVisible } = props;
+  useEffect(() => (isVisible ? registerOpenSheet() : undefined), [isVisible]);
+  return <SheetFrame {...props} overlay={isVisible && <Prompts />} />;
 }
-
-/** A sheet over the whole screen, for a choice or a short piece of information. */
-export function ModalSheet({ title, isVisible, onClose, children }: ModalSheetProps): ReactElement {
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const isMotionReduced = useReducedMotion();
-  return (
-    <Modal
-      visible={isVisible}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType={isMotionReduced ? "none" : "fade"}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <View style={styles.sheet}>
-          <Row style={styles.header}>
-            <Text role="heading" variant="name" style={styles.title}>
-              {title}
-            </Text>
-            <IconButton icon="close" accessibilityLabel="Close" onPress={onClose} />
-          </Row>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
-          >
-            {children}
-          </ScrollView>
-        </View>
-      </KeyboardAvoidingView>
-    </Modal>
-  );
-}
-
-const useStyles = createThemedStyles((colors) => ({
-  scrim: { flex: 1, justifyContent: "flex-end", backgroundColor: colors.scrim },
-  sheet: {
-    maxHeight: "85%",
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-    backgroundColor: colors.surface,
-  },
-  header: { paddingLeft: spacing.lg, paddingRight: spacing.sm, paddingTop: spacing.md },
-  title: { flex: 1 },
-  content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
-}));

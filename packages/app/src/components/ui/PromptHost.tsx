@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from "react";
-import { View } from "react-native";
+import { Keyboard, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useAnnouncement } from "../../hooks/useAnnouncement";
@@ -7,15 +7,20 @@ import { answerConfirmation, hideToast } from "../../services/prompts";
 import { usePromptStore } from "../../stores/promptStore";
 import { createThemedStyles, radii, shadows, spacing } from "../../theme";
 import { Button } from "./Button";
-import { ModalSheet } from "./ModalSheet";
+import { SheetFrame } from "./SheetFrame";
 import { Text } from "./Text";
 
 const TOAST_DURATION_MS = 4000;
 /** Clears the tab bar and the action bar. */
 const TOAST_OFFSET = 84;
 
-/** Shows what services/prompts asks for. Mounted once, above the navigator. */
-export function PromptHost(): ReactElement {
+/** Shows the prompts while no ModalSheet does. Mounted once, above the navigator. */
+export function PromptHost(): ReactElement | null {
+  return usePromptStore((state) => state.openSheetCount > 0) ? null : <Prompts />;
+}
+
+/** What services/prompts asks for. */
+export function Prompts(): ReactElement {
   return (
     <>
       <Toast />
@@ -49,11 +54,16 @@ function Toast(): ReactElement | null {
 function ConfirmationSheet(): ReactElement | null {
   const styles = useStyles();
   const confirmation = usePromptStore((state) => state.confirmation);
-  if (!confirmation) return null;
 
+  // A sheet makes no room for a keyboard that was open before it.
+  useEffect(() => {
+    if (confirmation) Keyboard.dismiss();
+  }, [confirmation]);
+
+  if (!confirmation) return null;
   const { title, message, confirmLabel, cancelLabel = "Cancel", isDestructive } = confirmation;
   return (
-    <ModalSheet title={title} isVisible onClose={() => answerConfirmation(false)}>
+    <SheetFrame title={title} isVisible onClose={() => answerConfirmation(false)}>
       <Text color="textSecondary" style={styles.message}>
         {message}
       </Text>
@@ -63,7 +73,7 @@ function ConfirmationSheet(): ReactElement | null {
         onPress={() => answerConfirmation(true)}
       />
       <Button label={cancelLabel} variant="tonal" onPress={() => answerConfirmation(false)} />
-    </ModalSheet>
+    </SheetFrame>
   );
 }
 

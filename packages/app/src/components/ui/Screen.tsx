@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useFocusedInputScroll } from "../../hooks/useFocusedInputScroll";
 import { useRefreshControl } from "../../hooks/useRefreshControl";
 import { createThemedStyles, spacing } from "../../theme";
 import { ActionBar } from "./ActionBar";
@@ -36,6 +37,7 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
+  const focusedInputScroll = useFocusedInputScroll();
   const bottomInset = isTab || footer ? 0 : insets.bottom;
 
   return (
@@ -57,6 +59,7 @@ export function Screen({
       </Row>
       {isScrollable ? (
         <ScrollView
+          {...focusedInputScroll}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           contentContainerStyle={[styles.content, { paddingBottom: bottomInset + spacing.xl }]}

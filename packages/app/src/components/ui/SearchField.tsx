@@ -3,6 +3,7 @@ import { TextInput, View, type TextInputProps } from "react-native";
 
 import {
   createThemedStyles,
+  MAX_FONT_SCALE,
   radii,
   shadows,
   sizes,
@@ -37,6 +38,7 @@ export function SearchField({
       <Icon name="search" size={19} color="textMuted" />
       <TextInput
         aria-label={label}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholder={label}
         placeholderTextColor={colors.textMuted}
         selectionColor={colors.primary}

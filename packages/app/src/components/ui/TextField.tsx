@@ -1,7 +1,15 @@
 import { useState, type ReactElement, type Ref } from "react";
 import { TextInput, View, type TextInputProps } from "react-native";
 
-import { createThemedStyles, radii, sizes, spacing, typography, useTheme } from "../../theme";
+import {
+  createThemedStyles,
+  MAX_FONT_SCALE,
+  radii,
+  sizes,
+  spacing,
+  typography,
+  useTheme,
+} from "../../theme";
 import { FieldError } from "./FieldError";
 import { Row } from "./Row";
 import { Text } from "./Text";
@@ -40,6 +48,7 @@ export function TextField({
       </Row>
       <TextInput
         aria-label={label}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.textMuted}
         selectionColor={colors.primary}
         onFocus={(event) => {

@@ -12,6 +12,7 @@ export * from "./IconButton";
 export * from "./ListRow";
 export * from "./ModalSheet";
 export * from "./OfflinePill";
+export * from "./OverlayStatusBar";
 export * from "./Pill";
 export * from "./PreservePhoto";
 export * from "./ProgressBar";
