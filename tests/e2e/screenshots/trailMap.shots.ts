@@ -34,7 +34,8 @@ test("legend and trails", async ({ app, backend, capture, device, map, page }) =
   await capture("grayscale");
   await grayscale.evaluate((element) => element.parentNode?.removeChild(element));
 
-  await map.press(getPointAlong(ridge, 120));
+  await map.press(getPointAlong(ridge, 280));
+  await expect(page.getByRole("group", { name: "Trails here" })).toBeVisible();
   await capture("overlapping-trails");
   await pressButton(page, "Back to legend");
   await pressButton(page, /^Ridge Trail,/);

@@ -100,7 +100,9 @@ export function TrailMapScreen({ bundle, initialTrailId }: TrailMapScreenProps):
   }
 
   async function startWalk(): Promise<void> {
-    if ((await requestStartWalk(preserveId)) && isNearPreserve) setTarget({ kind: "user" });
+    if (!(await requestStartWalk(preserveId))) return;
+    setIsGuiding(false);
+    if (isNearPreserve) setTarget({ kind: "user" });
   }
 
   function renderPanel(): ReactElement {

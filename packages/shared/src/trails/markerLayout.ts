@@ -24,6 +24,7 @@ function createBlazeMarkers(
   ruler: CheapRuler,
   chains: readonly Chain[],
   metersPerPoint: number,
+  spacingPoints: number,
 ): BlazeMarker[] {
   return chains
     .map((chain, chainIndex) => ({
@@ -36,7 +37,7 @@ function createBlazeMarkers(
     )
     .sort((a, b) => a.trailIds.length - b.trailIds.length || b.lengthMeters - a.lengthMeters)
     .flatMap(({ trailIds, coordinates, chainIndex, lengthMeters }) => {
-      const count = Math.ceil(lengthMeters / (BLAZE_SPACING_POINTS * metersPerPoint));
+      const count = Math.ceil(lengthMeters / (spacingPoints * metersPerPoint));
       return Array.from({ length: count }, (_, index): BlazeMarker => {
         const offsetMeters = ((index + 0.5) / count) * lengthMeters;
         return {
@@ -75,19 +76,23 @@ export function layOutMarkers(
     if (dx < (getWidthPoints(a) + getWidthPoints(b)) / 2 && dy < MARKER_SIZE_POINTS) return true;
     return Math.hypot(dx, dy) < REPEAT_CLEARANCE_POINTS && hasSameTrails(a, b);
   };
-  const placeIfClear = (marker: PlacedMarker): void => {
-    if (!placed.some((other) => collidesWith(marker, other))) placed.push(marker);
+  const placeIfClear = (marker: PlacedMarker): boolean => {
+    const isClear = !placed.some((other) => collidesWith(marker, other));
+    if (isClear) placed.push(marker);
+    return isClear;
   };
   const createPoiMarkers = (isIncluded: (poi: PointOfInterest) => boolean): PlacedMarker[] =>
     pois
       .filter(isIncluded)
       .map((poi) => ({ kind: "poi", id: `poi-${poi.id}`, position: toPosition(poi), poi }));
 
-  const blazes = createBlazeMarkers(ruler, chains, metersPerPoint);
+  const blazes = createBlazeMarkers(ruler, chains, metersPerPoint, BLAZE_SPACING_POINTS);
+  const fallbackBlazes = createBlazeMarkers(ruler, chains, metersPerPoint, MARKER_SIZE_POINTS);
   placed.push(...createPoiMarkers((poi) => poi.id === pinnedPoiId));
-  for (const blaze of blazes) {
-    const labeledIds = placed.flatMap((other) => (other.kind === "blaze" ? other.trailIds : []));
-    if (blaze.trailIds.some((id) => !labeledIds.includes(id))) placeIfClear(blaze);
+  const labeledIds = new Set<string>();
+  for (const blaze of [...blazes, ...fallbackBlazes]) {
+    if (blaze.trailIds.every((id) => labeledIds.has(id))) continue;
+    if (placeIfClear(blaze)) blaze.trailIds.forEach((id) => labeledIds.add(id));
   }
   // A marker that is already placed collides with itself, so it is not placed twice.
   createPoiMarkers((poi) => poi.kind === "parking").forEach(placeIfClear);

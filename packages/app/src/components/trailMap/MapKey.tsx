@@ -60,7 +60,7 @@ export function MapKey({
   const pois = [...model.lots, ...model.bundle.pois.filter((poi) => poi.kind !== "parking")];
   return (
     <>
-      <Row shouldWrap style={styles.lineKeys}>
+      <Row shouldWrap gap="md" style={styles.lineKeys}>
         {hasPaths && <LineKey label="Unblazed path" stroke={PATH_STROKE} />}
         <LineKey label="Boundary" stroke={BOUNDARY_STROKE} />
         {hasClosedTrails && <LineKey label="Closed trail" stroke={CLOSED_STROKE} />}
@@ -86,6 +86,6 @@ export function MapKey({
 }
 
 const styles = StyleSheet.create({
-  lineKeys: { columnGap: spacing.lg, paddingTop: spacing.sm },
+  lineKeys: { paddingTop: spacing.sm },
   swatch: { borderRadius: radii.small, backgroundColor: trailMapColors.preserveFill },
 });

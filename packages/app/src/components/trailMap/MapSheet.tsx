@@ -7,14 +7,16 @@ import {
   useCallback,
   useEffect,
   useMemo,
+  useRef,
   useState,
 } from "react";
-import { Pressable, StyleSheet, View } from "react-native";
+import { type GestureResponderEvent, Pressable, StyleSheet, View } from "react-native";
 
 import { createThemedStyles, radii, shadows, spacing } from "../../theme";
 
 const HANDLE_HEIGHT = 20;
 const HANDLE_HIT_SLOP = 12;
+const MAX_TAP_TRAVEL = 10;
 /** Shows the panel's title row. */
 const MINIMIZED_HEIGHT = HANDLE_HEIGHT + 44;
 const RESTING_INDEX = 1;
@@ -43,12 +45,23 @@ export function SheetSummary({ children }: { children: ReactNode }): ReactElemen
 function SheetHandle(): ReactElement {
   const themedStyles = useThemedStyles();
   const { isExpanded, toggleExpanded } = use(SheetStateContext);
+  const pressStartY = useRef<number>(undefined);
+
+  // The handle follows a drag, so the pointer is still on it when the drag ends.
+  function toggleUnlessDragged({ nativeEvent }: GestureResponderEvent): void {
+    const travel = Math.abs(nativeEvent.pageY - (pressStartY.current ?? nativeEvent.pageY));
+    pressStartY.current = undefined;
+    if (travel > MAX_TAP_TRAVEL) return;
+    toggleExpanded();
+  }
+
   return (
     <Pressable
       role="button"
       aria-label={isExpanded ? "Show less" : "Show more"}
       hitSlop={HANDLE_HIT_SLOP}
-      onPress={toggleExpanded}
+      onPressIn={({ nativeEvent }) => (pressStartY.current = nativeEvent.pageY)}
+      onPress={toggleUnlessDragged}
       style={styles.handle}
     >
       <View style={themedStyles.indicator} />

@@ -67,7 +67,7 @@ export function TrailPanel(props: TrailPanelProps): ReactElement {
           onClose={props.onClose}
         />
         {offeredTrails.length > 1 && (
-          <Row shouldWrap role="group" aria-label="Trails here" style={styles.offers}>
+          <View role="group" aria-label="Trails here" style={styles.offers}>
             {offeredTrails.map((offered) => (
               <Chip
                 key={offered.id}
@@ -76,7 +76,7 @@ export function TrailPanel(props: TrailPanelProps): ReactElement {
                 onPress={() => props.onChoose(offered)}
               />
             ))}
-          </Row>
+          </View>
         )}
         <NoticeBanners preserveId={trail.preserveId} trailId={trail.id} />
         <StatRow stats={getStats(trail)} />
@@ -103,6 +103,6 @@ export function TrailPanel(props: TrailPanelProps): ReactElement {
 
 const styles = StyleSheet.create({
   content: { gap: 10, paddingBottom: spacing.sm },
-  offers: { rowGap: 0 },
+  offers: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm },
   note: { flex: 1 },
 });
