@@ -9,7 +9,7 @@ import { useForm, useWatch, type UseFormReturn } from "react-hook-form";
 
 import { getAdapters } from "../adapters/registry";
 import { submitSignUp } from "../services/events/registrationCommands";
-import { confirm } from "../services/prompts";
+import { confirm, showToast } from "../services/prompts";
 import { useRegistrations } from "../stores/registrationStore";
 import { useLeaveGuard } from "./useLeaveGuard";
 
@@ -73,6 +73,8 @@ export function useSignUpForm(event: Event, profile: UserProfile): SignUpFormSta
   }
 
   function closeForm(record: RegistrationRecord | undefined): void {
+    // A registration from another phone has replaced this one.
+    if (!record) showToast("You had already signed up for this event.");
     if (record?.state === "confirmed") getAdapters().haptics.play("success");
     if (isClosedRef.current) return;
     isClosedRef.current = true;
