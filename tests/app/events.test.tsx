@@ -56,6 +56,15 @@ test("the list is readable offline, and filters to one preserve", async () => {
   expect(screen.queryByText("Bird Walk")).toBeNull();
 });
 
+test("Preserve detail leads to all of that preserve's events", async () => {
+  const walks = ["a", "b", "c", "d"].map((id) => createTestEvent({ id }));
+  await openScreen(await createEventPhone(walks), "/preserves/oak-hill");
+
+  await pressButton("See all 4 events");
+
+  expect(screen.getByRole("button", { name: "Oak Hill, choose a preserve" })).toBeTruthy();
+});
+
 test("a guest signs in with a pasted code, also after a resend, and reaches the form", async () => {
   const phone = await createEventPhone();
   await openScreen(phone, "/events/bird-walk");
@@ -111,6 +120,26 @@ test("the server's refusal appears in the form, which keeps its input", async ()
   expect(screen.getByDisplayValue("We have binoculars.")).toBeTruthy();
 });
 
+test("leaving the form with typed text asks first", async () => {
+  await openScreen(await createSignedInPhone(), FORM_PATH);
+  await typeText("Notes", "We have binoculars.");
+
+  await pressButton("Back");
+  await pressButton("Keep editing");
+
+  expect(screen.getByDisplayValue("We have binoculars.")).toBeTruthy();
+});
+
+test("a link to the form of an event with a registration opens the event", async () => {
+  const phone = await createSignedInPhone();
+  await signUp();
+
+  await openScreen(phone, FORM_PATH);
+
+  expect(screen.getByText("Registered")).toBeTruthy();
+  expect(screen.queryByText("Party size")).toBeNull();
+});
+
 test("a request that hangs closes the form on Pending", async () => {
   const phone = await createSignedInPhone();
   await openScreen(phone, FORM_PATH);
@@ -145,7 +174,8 @@ test("My sign-ups keeps a cancelled event that has left the feed", async () => {
   phone.api.bookings.events = [];
   await synchronizeAll();
 
-  await openScreen(phone, "/events?view=sign-ups");
+  await openScreen(phone, "/account");
+  await pressButton(/^My sign-ups/);
 
   expect(screen.getByRole("button", { name: /^Bird Walk.*Event cancelled$/ })).toBeTruthy();
 });

@@ -9,7 +9,7 @@ import { useForm, useWatch, type UseFormReturn } from "react-hook-form";
 
 import { getAdapters } from "../adapters/registry";
 import { submitSignUp } from "../services/events/registrationCommands";
-import { confirm, showToast } from "../services/prompts";
+import { confirm, hideToast, showToast } from "../services/prompts";
 import { useRegistrations } from "../stores/registrationStore";
 import { useLeaveGuard } from "./useLeaveGuard";
 
@@ -36,6 +36,13 @@ function getDefaultFields(
     phone: (failure ?? records.at(-1))?.phone ?? "",
     notes: failure?.notes ?? "",
   };
+}
+
+/** Shown beside the button, since the party size and its error may be scrolled out of view. */
+function getSeatAdvice({ seatsLeft }: Event): string {
+  return seatsLeft === 0
+    ? "The last seats have gone. You can join the waitlist above."
+    : "Choose a smaller party, or join the waitlist.";
 }
 
 function confirmDiscard(): Promise<boolean> {
@@ -95,7 +102,9 @@ export function useSignUpForm(event: Event, profile: UserProfile): SignUpFormSta
   }
 
   function submit(joinWaitlist: boolean): void {
-    if (seatError && !joinWaitlist) getAdapters().haptics.play("warning");
+    // It may be the toast of an earlier failure.
+    hideToast();
+    if (seatError && !joinWaitlist) showError(getSeatAdvice(event));
     else void form.handleSubmit((fields) => sendFields(fields, joinWaitlist))();
   }
 

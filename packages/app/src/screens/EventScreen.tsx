@@ -43,7 +43,7 @@ export function EventScreen({ event }: { event: Event }): ReactElement {
       <StatusPanel eventState={eventState} />
       <EventFacts eventState={eventState} preserve={preserve} now={now} />
       {event.description ? (
-        <Section title="What to expect">
+        <Section title="About this event">
           <Text color="textSecondary" selectable>
             {event.description}
           </Text>

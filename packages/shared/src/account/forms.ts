@@ -30,7 +30,15 @@ export const codeFormSchema = z.object({
   code: createTextSchema(zSessionRequest.shape.code, "Enter the 6 digits from the email"),
 });
 
-/** The code in typed or pasted text, such as "123 456" or "Your code is 123456." */
-export function extractSignInCode(text: string): string {
+function extractDigits(text: string): string {
   return text.replace(/\D/g, "").slice(0, SIGN_IN_CODE_LENGTH);
+}
+
+/**
+ * The code in typed or pasted text, such as "123 456" or "Your code is 123456." A whole code that
+ * was pasted beside previousCode replaces it.
+ */
+export function extractSignInCode(text: string, previousCode = ""): string {
+  const addedDigits = extractDigits(text.replace(previousCode, ""));
+  return addedDigits.length === SIGN_IN_CODE_LENGTH ? addedDigits : extractDigits(text);
 }

@@ -13,12 +13,18 @@ test.each([
   ["2027-05-07T23:00:00-04:00", "This week"],
   ["2027-05-08T07:00:00-04:00", "This weekend"],
   ["2027-05-09T21:00:00-04:00", "This weekend"],
-  ["2027-05-10T07:00:00-04:00", "Later in May"],
+  ["2027-05-10T07:00:00-04:00", "Next week"],
+  ["2027-05-16T07:00:00-04:00", "Later in May"],
   ["2027-06-01T07:00:00-04:00", "June"],
   ["2028-05-20T07:00:00-04:00", "May 2028"],
 ])("on a Tuesday at noon, an event at %s is under %s", (startsAt, expectedTitle) => {
   setDeviceTimeZone("Asia/Tokyo");
   expect(groupEvents([createTestEvent({ startsAt })], TUESDAY_NOON)[0]?.title).toBe(expectedTitle);
+});
+
+test("a week starts on Sunday", () => {
+  const event = createTestEvent({ startsAt: "2027-05-05T07:00:00-04:00" });
+  expect(groupEvents([event], new Date("2027-05-02T12:00:00-04:00"))[0]?.title).toBe("This week");
 });
 
 test("upcoming events come earliest first, then past events latest first", () => {

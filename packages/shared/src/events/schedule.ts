@@ -18,13 +18,15 @@ export function hasEnded(event: Event, now: Date): boolean {
 function getSectionTitle(event: Event, now: Date): string {
   const today = getEasternDate(now);
   const date = getEasternDate(new Date(event.startsAt));
-  const sunday = addCalendarDays(today, 7 - Number(formatCalendarDate(today, "i")));
+  // The local day of the week runs from 1 on Sunday to 7 on Saturday.
+  const saturday = addCalendarDays(today, 7 - Number(formatCalendarDate(today, "e")));
 
   if (hasEnded(event, now)) return "Past";
   if (date <= today) return "Today";
   if (date === addCalendarDays(today, 1)) return "Tomorrow";
-  if (date < addCalendarDays(sunday, -1)) return "This week";
-  if (date <= sunday) return "This weekend";
+  if (date < saturday) return "This week";
+  if (date <= addCalendarDays(saturday, 1)) return "This weekend";
+  if (date <= addCalendarDays(saturday, 7)) return "Next week";
   if (date.slice(0, 7) === today.slice(0, 7)) return `Later in ${formatCalendarDate(date, "MMMM")}`;
   return formatCalendarDate(date, date.slice(0, 4) === today.slice(0, 4) ? "MMMM" : "MMMM yyyy");
 }

@@ -35,9 +35,10 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactElement 
   const submitCode = handleSubmit(({ code }) => signIn(email, code).catch(showFailure));
 
   function changeCode(text: string): void {
-    const code = extractSignInCode(text);
+    const previousCode = getValues("code");
+    const code = extractSignInCode(text, previousCode);
     // Each submission spends one of five guesses, so an unchanged code is not sent again.
-    if (code === getValues("code")) return;
+    if (code === previousCode) return;
     setValue("code", code);
     clearErrors();
     if (code.length === SIGN_IN_CODE_LENGTH && !formState.isSubmitting) void submitCode();

@@ -29,7 +29,7 @@ export function ProfileCard({ profile }: { profile: UserProfile }): ReactElement
         <Text variant="name" color={displayName ? "text" : "textMuted"}>
           {displayName || "No name yet"}
         </Text>
-        <Text variant="note" color="textMuted">
+        <Text variant="note" color="textMuted" numberOfLines={1} ellipsizeMode="middle">
           {email}
         </Text>
       </View>

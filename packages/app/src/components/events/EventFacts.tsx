@@ -42,7 +42,7 @@ export function EventFacts({ eventState, preserve, now }: EventFactsProps): Reac
           icon="people-outline"
           title={formatSeatsLeft(event.seatsLeft)}
           titleColor={getSeatPill(event).tone === "warning" ? "warning" : "text"}
-          subtitle={`${event.capacity} in all`}
+          subtitle={`Limited to ${event.capacity}`}
         >
           <StaleSeatsNote now={now} />
         </ListRow>

@@ -7,7 +7,7 @@ import { useRefreshControl } from "../../hooks/useRefreshControl";
 import { refreshEventsAndRegistrations } from "../../services/events/eventServices";
 import { spacing } from "../../theme";
 import { SessionBanner } from "../account/SessionBanner";
-import { SectionLabel } from "../ui";
+import { Row, SectionLabel } from "../ui";
 import { EventCard } from "./EventCard";
 import { StaleSeatsNote } from "./StaleSeatsNote";
 
@@ -19,9 +19,10 @@ interface EventListProps {
 
 export function EventList({ events, now, emptyState }: EventListProps): ReactElement {
   const refreshControl = useRefreshControl(refreshEventsAndRegistrations);
+  const sections = groupEvents(events, now);
   return (
     <SectionList
-      sections={groupEvents(events, now)}
+      sections={sections}
       keyExtractor={(event) => event.id}
       renderItem={({ item }) => (
         <View style={styles.item}>
@@ -29,16 +30,13 @@ export function EventList({ events, now, emptyState }: EventListProps): ReactEle
         </View>
       )}
       renderSectionHeader={({ section }) => (
-        <View style={styles.sectionHeader}>
+        <Row shouldWrap style={styles.sectionHeader}>
           <SectionLabel>{section.title}</SectionLabel>
-        </View>
+          {section.title === sections[0]?.title && <StaleSeatsNote now={now} />}
+        </Row>
       )}
-      ListHeaderComponent={
-        <View style={styles.header}>
-          <SessionBanner />
-          {events.length > 0 && <StaleSeatsNote now={now} />}
-        </View>
-      }
+      ListHeaderComponent={SessionBanner}
+      ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={emptyState}
       stickySectionHeadersEnabled={false}
       initialNumToRender={20}
@@ -50,7 +48,7 @@ export function EventList({ events, now, emptyState }: EventListProps): ReactEle
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-  header: { gap: spacing.sm, paddingTop: spacing.xs },
-  sectionHeader: { paddingVertical: spacing.sm },
+  header: { paddingTop: spacing.xs },
+  sectionHeader: { justifyContent: "space-between", paddingVertical: spacing.sm },
   item: { paddingBottom: 10 },
 });
