@@ -114,6 +114,9 @@ func publishContent(command *cobra.Command, path string, dryRun bool) error {
 	}
 
 	changes, err := publisher.Publish(command.Context(), catalog, dryRun)
+	if errors.Is(err, feed.ErrOnlyEventsPublished) {
+		return err
+	}
 	if err != nil {
 		return fmt.Errorf("%w\nThe live content is unchanged", err)
 	}

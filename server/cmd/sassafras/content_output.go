@@ -9,6 +9,7 @@ import (
 
 	"sassafras/internal/content"
 	"sassafras/internal/contract"
+	"sassafras/internal/events"
 	"sassafras/internal/feed"
 )
 
@@ -106,13 +107,29 @@ func formatChanges(changes feed.Changes) []string {
 	}
 	addEvents := func(kind feed.ChangeKind, ids []string) {
 		for _, id := range ids {
-			lines = append(lines, fmt.Sprintf("%s event %s", kind, id))
+			lines = append(lines, fmt.Sprintf("%s event %s%s", kind, id, formatAnnouncement(changes.Events, id)))
 		}
 	}
 	addEvents(feed.ChangeAdded, changes.Events.Added)
 	addEvents(feed.ChangeUpdated, changes.Events.Changed)
 	addEvents(feed.ChangeRemoved, changes.Events.Removed)
 	return lines
+}
+
+var announcementLabels = map[events.EmailKind]string{
+	events.EmailCancellation:  "cancelled",
+	events.EmailReinstatement: "no longer cancelled",
+	events.EmailChange:        "new time or preserve",
+}
+
+// formatAnnouncement returns a clause with a leading colon, or "" when the event's plans are unchanged.
+func formatAnnouncement(report events.PublishReport, eventID string) string {
+	for _, announcement := range report.Announcements {
+		if announcement.EventID == eventID {
+			return fmt.Sprintf(": %s (%s to attendees)", announcementLabels[announcement.Kind], content.FormatCount(announcement.EmailCount, "email"))
+		}
+	}
+	return ""
 }
 
 func formatNotice(notice contract.Notice, subject string) string {

@@ -23,7 +23,7 @@ const progressInterval = 3 * time.Second
 
 // buildMap fills the directory at mapPath from inputs.
 func buildMap(ctx context.Context, inputs sources, mapPath string, progress io.Writer) (manifest, ImportReport, error) {
-	report := ImportReport{Bound: inputs.extract.Bound}
+	report := ImportReport{Bound: inputs.extract.Bound, RelationCount: len(inputs.extract.Relations)}
 	featuresPath := filepath.Join(mapPath, featuresFileName)
 	var elevationPaths []string
 

@@ -33,6 +33,7 @@ type ImportOptions struct {
 type ImportReport struct {
 	Bound              orb.Bound
 	FeatureCount       int
+	RelationCount      int
 	TileCount          int
 	ElevationFileCount int
 	Roads              routing.Statistics

@@ -28,6 +28,8 @@ type Catalog struct {
 	Events    []events.Definition
 	// HasEventsFile tells an events.csv with no rows, which removes all events, from a missing one.
 	HasEventsFile bool
+	// HasNoticesFile does the same for notices.csv.
+	HasNoticesFile bool
 }
 
 // Preserve is one preserve, without the parts that publishing derives from photos and the map.
@@ -47,7 +49,7 @@ func Read(path string) (Catalog, *Report) {
 		return Catalog{}, report
 	}
 	catalog := Catalog{Organization: readOrganization(root), Preserves: readPreserves(root)}
-	catalog.Notices = readNotices(root, catalog.Preserves)
+	catalog.Notices, catalog.HasNoticesFile = readNotices(root, catalog.Preserves)
 	catalog.Events, catalog.HasEventsFile = readEvents(root, catalog.Preserves)
 	root.reportUnusedEntries()
 	return catalog, report

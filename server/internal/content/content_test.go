@@ -103,9 +103,9 @@ func TestADirectoryNameThatIsNoIDIsRefusedWithOneThatIs(t *testing.T) {
 
 func TestAMisnamedFileIsFlagged(t *testing.T) {
 	directory := contenttest.NewDirectory(t)
-	directory.Write("notices.csv.txt", contenttest.NoticesHeader)
+	directory.Write("closures.csv", contenttest.NoticesHeader)
 
-	require.Contains(t, readProblems(directory, content.SeverityWarning), "notices.csv.txt: this is not published")
+	require.Contains(t, readProblems(directory, content.SeverityWarning), "closures.csv: this is not published")
 }
 
 func TestFilesThatOperatingSystemsLeaveAreIgnored(t *testing.T) {

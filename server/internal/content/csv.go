@@ -1,13 +1,17 @@
 package content
 
 import (
+	"regexp"
 	"slices"
+	"strings"
 
 	"sassafras/internal/content/table"
 	"sassafras/internal/content/text"
 )
 
 const maxCSVBytes = 10 * bytesPerMegabyte
+
+var spreadsheetNamePattern = regexp.MustCompile(`(?i)\.(csv|tsv|txt|xlsx?|ods|numbers)$`)
 
 // csvRow is one data row of a CSV file.
 type csvRow struct {
@@ -17,6 +21,22 @@ type csvRow struct {
 
 func (r csvRow) getField(column string) field {
 	return field{location: r.location, name: column, text: r.cells[column]}
+}
+
+// findCSVFile returns the optional file with the given name. When that is absent, a file such as
+// notices.xlsx or notice.csv is an error, since its rows would not be published.
+func findCSVFile(parent *directory, name string) (file, bool) {
+	if source, isPresent := parent.findFile(name); isPresent {
+		return source, true
+	}
+	stem := strings.TrimSuffix(name, "s.csv")
+	for _, otherName := range parent.listFiles() {
+		if strings.Contains(text.ToKey(otherName), stem) && spreadsheetNamePattern.MatchString(otherName) {
+			misnamed, _ := parent.findFile(otherName)
+			misnamed.addError(`this file is not read; save it as "CSV UTF-8" with the name %s, or move it out of the content folder`, name)
+		}
+	}
+	return file{}, false
 }
 
 // readCSV returns the rows of source, or none when its header is unusable.

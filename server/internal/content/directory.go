@@ -141,7 +141,7 @@ func (d *directory) resolveFile(f field) (file, bool) {
 	return found, isPresent
 }
 
-// reportUnusedEntries warns of each entry that was never looked up, such as a misnamed notices.csv.
+// reportUnusedEntries warns of each entry that was never looked up, such as a map file that preserve.yaml omits.
 func (d *directory) reportUnusedEntries() {
 	for _, entry := range d.entries {
 		if !d.usedNames[entry.Name()] {

@@ -1,6 +1,7 @@
 package content
 
 import (
+	"math"
 	"regexp"
 	"strconv"
 	"strings"
@@ -19,7 +20,8 @@ const (
 var (
 	eventIDPattern = regexp.MustCompile(`^[A-Za-z0-9][A-Za-z0-9._-]{0,99}$`)
 	// wholeNumberPattern allows the thousands separator and the zero decimals of a spreadsheet's number format.
-	wholeNumberPattern = regexp.MustCompile(`^(\d+|\d{1,3}(?:,\d{3})+)(?:\.0{1,2})?$`)
+	wholeNumberPattern      = regexp.MustCompile(`^(\d+|\d{1,3}(,\d{3})+)(\.0{1,2})?$`)
+	scientificNumberPattern = regexp.MustCompile(`^\d(\.\d+)?[Ee]\+?\d+$`)
 )
 
 var eventStatusChoices = choices[contract.EventStatus]{
@@ -29,7 +31,7 @@ var eventStatusChoices = choices[contract.EventStatus]{
 
 // readEvents also returns whether events.csv exists.
 func readEvents(root *directory, preserves []Preserve) ([]events.Definition, bool) {
-	source, isPresent := root.findFile("events.csv")
+	source, isPresent := findCSVFile(root, "events.csv")
 	if !isPresent {
 		return nil, false
 	}
@@ -87,11 +89,15 @@ func readCapacity(f field) int {
 	if !f.require() {
 		return 0
 	}
-	if match := wholeNumberPattern.FindStringSubmatch(f.text); match != nil {
-		if capacity, err := strconv.Atoi(strings.ReplaceAll(match[1], ",", "")); err == nil && capacity <= maxEventCapacity {
-			return capacity
-		}
+	isScientific := scientificNumberPattern.MatchString(f.text)
+	capacity, err := strconv.ParseFloat(strings.ReplaceAll(f.text, ",", ""), 64)
+	isNumber := err == nil && (isScientific || wholeNumberPattern.MatchString(f.text))
+	if !isNumber || capacity != math.Trunc(capacity) || capacity > maxEventCapacity {
+		f.reject("is not a whole number of seats from 0 to %d", maxEventCapacity)
+		return 0
 	}
-	f.reject("is not a whole number of seats from 0 to %d", maxEventCapacity)
-	return 0
+	if isScientific {
+		f.addWarning("capacity %q is read as %.0f, but the spreadsheet may have rounded it; format the column as Number", f.text, capacity)
+	}
+	return int(capacity)
 }

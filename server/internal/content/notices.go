@@ -3,6 +3,7 @@ package content
 import (
 	"crypto/sha256"
 	"fmt"
+	"time"
 
 	"sassafras/internal/content/text"
 	"sassafras/internal/contract"
@@ -13,11 +14,12 @@ var noticeKindChoices = choices[contract.NoticeKind]{
 	synonyms: map[string]contract.NoticeKind{"closed": contract.NoticeKindClosure},
 }
 
-func readNotices(root *directory, preserves []Preserve) []contract.Notice {
+// readNotices also returns whether notices.csv exists.
+func readNotices(root *directory, preserves []Preserve) ([]contract.Notice, bool) {
 	notices := []contract.Notice{}
-	source, isPresent := root.findFile("notices.csv")
+	source, isPresent := findCSVFile(root, "notices.csv")
 	if !isPresent {
-		return notices
+		return notices, false
 	}
 	linesByID := map[string]int{}
 	// The trail column is required although its cells may be empty: were it misnamed, the closure
@@ -31,7 +33,7 @@ func readNotices(root *directory, preserves []Preserve) []contract.Notice {
 		linesByID[notice.ID] = row.line
 		notices = append(notices, notice)
 	}
-	return notices
+	return notices, true
 }
 
 func readNotice(row csvRow, preserves []Preserve) contract.Notice {
@@ -53,6 +55,9 @@ func readNotice(row csvRow, preserves []Preserve) contract.Notice {
 		if !end.HasClock {
 			// A bare end date includes that day, and the feed's end is exclusive.
 			end.Time = end.Time.AddDate(0, 0, 1)
+		} else if end.Time.Format(time.TimeOnly) == "00:00:00" {
+			// ArcGIS and some cell formats append midnight to a bare date.
+			row.addWarning("the notice ends as %s begins; to include that day, write endsAt with no time", end.Time.Format("January 2"))
 		}
 		notice.EndsAt = &end.Time
 	}

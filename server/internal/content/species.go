@@ -5,6 +5,7 @@ import (
 	"slices"
 	"strings"
 
+	"sassafras/internal/content/text"
 	"sassafras/internal/contract"
 )
 
@@ -28,7 +29,7 @@ var rankCodePattern = regexp.MustCompile(`^[GNS]([1-5HXU?]|N[AR])`)
 
 func readSpecies(source *directory, preserveID string) []contract.Species {
 	species := []contract.Species{}
-	speciesFile, isPresent := source.findFile("species.csv")
+	speciesFile, isPresent := findCSVFile(source, "species.csv")
 	if !isPresent {
 		return species
 	}
@@ -45,6 +46,9 @@ func readSpecies(source *directory, preserveID string) []contract.Species {
 			SeasonMonths:   readMonths(row.getField("seasonMonths")),
 			Note:           row.getField("note").readText(),
 			RankCode:       readRankCode(row.getField("rankCode")),
+		}
+		if owner := row.getField("preserveId").text; owner != "" && text.ToKey(owner) != text.ToKey(preserveID) {
+			row.addWarning("preserveId is %.80q, but every row of this file is published for %s; remove other preserves' rows", owner, preserveID)
 		}
 		item.ID = ids.createID(item.CommonName)
 		if fetchedAt, isGiven := row.getField("rankFetchedAt").readTime(); isGiven {

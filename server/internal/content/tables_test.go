@@ -7,6 +7,7 @@ import (
 
 	"github.com/stretchr/testify/require"
 
+	"sassafras/internal/content"
 	"sassafras/internal/content/contenttest"
 	"sassafras/internal/contract"
 )
@@ -56,6 +57,7 @@ func TestAMistakeInEventsGivesOneErrorWithItsRemedy(t *testing.T) {
 		{"2027-05-08 07:00", "2027-05-08", "has no time of day"},
 		{"09:00", "06:00", "is not after startsAt"},
 		{"1200", "1.200", "is not a whole number"},
+		{"1200", "1.25E+01", "is not a whole number"},
 		{"1200", "-1", "is not a whole number"},
 		{"Early.", "Early, and cold.", `"and cold." is in a column with no heading`},
 	}
@@ -101,4 +103,40 @@ func TestSpeciesWithOneNameGetDistinctIDs(t *testing.T) {
 	species := readBundle(t, newDirectoryWithFile(t, speciesPath, "commonName,type\nViceroy,insect\nViceroy,plant\n")).Species
 
 	require.Equal(t, []string{"mill-creek--viceroy", "mill-creek--viceroy_2"}, []string{species[0].ID, species[1].ID})
+}
+
+func TestAMisnamedSpreadsheetIsAnError(t *testing.T) {
+	for _, name := range []string{"notices.csv.txt", "Notice.csv", "notices (1).csv", "2027 events.xlsx", contenttest.PreservePath + "species.numbers"} {
+		t.Run(name, func(t *testing.T) {
+			requireOneError(t, newDirectoryWithFile(t, name, ""), name+": this file is not read")
+		})
+	}
+}
+
+func TestAWorkbookMayStayBesideItsCSVFile(t *testing.T) {
+	directory := newDirectoryWithFile(t, "Notices.CSV", contenttest.NoticesHeader)
+	directory.Write("notices.xlsx", "")
+
+	require.Empty(t, readProblems(directory, content.SeverityError))
+}
+
+func TestACapacityInScientificNotationIsReadWithAWarning(t *testing.T) {
+	directory := newDirectoryWithFile(t, "events.csv", contenttest.EventsHeader+strings.Replace(eventRow, "1200", "1.2E+03", 1))
+
+	catalog, report := content.Read(directory.Path)
+
+	require.Equal(t, 1200, catalog.Events[0].Capacity)
+	require.Contains(t, formatProblems(report, content.SeverityWarning), "may have rounded it")
+}
+
+func TestANoticeThatEndsAtMidnightWarnsThatTheDayIsExcluded(t *testing.T) {
+	directory := newDirectoryWithFile(t, "notices.csv", contenttest.NoticesHeader+"mill-creek,,,Deer hunt,,5/31/2027 0:00:00\n")
+
+	require.Contains(t, readProblems(directory, content.SeverityWarning), "ends as May 31 begins")
+}
+
+func TestASpeciesOfAnotherPreserveWarns(t *testing.T) {
+	directory := newDirectoryWithFile(t, speciesPath, "commonName,type,preserveId\nJunco,bird,Mill Creek\nViceroy,insect,fox-run\n")
+
+	require.Regexp(t, `^[^\n]*line 3: preserveId is "fox-run"`, readProblems(directory, content.SeverityWarning))
 }

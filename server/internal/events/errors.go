@@ -15,6 +15,7 @@ var (
 	ErrAlreadyRegistered     = errors.New("user has an active registration for the event")
 	ErrRegistrationCancelled = errors.New("registration id was cancelled before it arrived")
 	ErrEventHasRegistrations = errors.New("an upcoming event with registrations cannot be removed")
+	ErrEventMovedToPast      = errors.New("an upcoming event with registrations would move months into the past; check the year")
 )
 
 // NotEnoughSeatsError refuses a party that is larger than SeatsLeft.

@@ -54,10 +54,11 @@ func insertEmail(tx *gorm.DB, kind EmailKind, registrationNumber int64) error {
 	return tx.Exec("INSERT INTO outbox_emails (kind, registration_number) VALUES (?, ?)", kind, registrationNumber).Error
 }
 
-func insertEmailsForEvent(tx *gorm.DB, kind EmailKind, eventID string) error {
-	return tx.Exec(`
+func insertEmailsForEvent(tx *gorm.DB, kind EmailKind, eventID string) (emailCount int, err error) {
+	result := tx.Exec(`
 		INSERT INTO outbox_emails (kind, registration_number)
-		SELECT ?, number FROM registrations WHERE event_id = ? AND state <> 'cancelled'`, kind, eventID).Error
+		SELECT ?, number FROM registrations WHERE event_id = ? AND state <> 'cancelled'`, kind, eventID)
+	return int(result.RowsAffected), result.Error
 }
 
 // InsertReminders adds one reminder for each confirmed registration whose event starts within a

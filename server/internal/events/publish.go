@@ -20,6 +20,15 @@ type PublishReport struct {
 	Changed  []string
 	Removed  []string
 	Warnings []string
+	// Announcements is in the order of the definitions.
+	Announcements []Announcement
+}
+
+// Announcement is a change of plans, which is emailed to each of an event's active registrations.
+type Announcement struct {
+	EventID    string
+	Kind       EmailKind
+	EmailCount int
 }
 
 // publisher holds the state of one Publish transaction.
@@ -94,6 +103,9 @@ func (p *publisher) applyDefinitions(definitions []Definition) error {
 
 func (p *publisher) addEvent(definition Definition) error {
 	p.report.Added = append(p.report.Added, definition.ID)
+	if p.now.After(definition.EndsAt) {
+		p.warnOfEndedEvent(definition.ID)
+	}
 	return p.tx.Create(&Event{Definition: definition}).Error
 }
 
@@ -117,7 +129,7 @@ func (p *publisher) updateEvent(stored Event, definition Definition) error {
 		return err
 	}
 	if p.now.After(event.EndsAt) {
-		return nil
+		return p.checkMoveToPast(stored, event)
 	}
 	if event.SeatsTaken > event.Capacity && !event.isCancelled() {
 		p.addWarning("event %q: capacity %d is below the %d seats already booked; all registrations are kept",
@@ -128,11 +140,30 @@ func (p *publisher) updateEvent(stored Event, definition Definition) error {
 			event.ID, event.SeatsTaken)
 	}
 	if kind, ok := selectEmailKind(stored, event); ok {
-		if err := insertEmailsForEvent(p.tx, kind, event.ID); err != nil {
+		emailCount, err := insertEmailsForEvent(p.tx, kind, event.ID)
+		if err != nil {
 			return err
 		}
+		p.report.Announcements = append(p.report.Announcements, Announcement{EventID: event.ID, Kind: kind, EmailCount: emailCount})
 	}
 	return promoteWaitlist(p.tx, &event, p.now)
+}
+
+// checkMoveToPast flags a likely wrong date. It refuses one so old that the next clean-up would erase
+// the registrants' phone numbers and notes.
+func (p *publisher) checkMoveToPast(stored, ended Event) error {
+	if stored.hasStarted(p.now) {
+		return nil
+	}
+	if ended.SeatsTaken > 0 && p.now.Sub(ended.EndsAt) >= retentionPeriod {
+		return ErrEventMovedToPast
+	}
+	p.warnOfEndedEvent(ended.ID)
+	return nil
+}
+
+func (p *publisher) warnOfEndedEvent(eventID string) {
+	p.addWarning("event %q has already ended, so visitors will not see it; check its dates", eventID)
 }
 
 func (p *publisher) removeEvent(event Event) error {

@@ -123,3 +123,43 @@ func TestConcurrentPublishesAllSucceed(t *testing.T) {
 	assert.Equal(t, make([]error, 4), results)
 	assert.Len(t, f.listEvents(), 2)
 }
+
+func TestDryRunCountsTheEmailsOfACancellation(t *testing.T) {
+	f := newFixture(t, 3)
+	f.register(2)
+	f.event.Status = contract.EventStatusCancelled
+
+	report, err := f.store.Publish(t.Context(), []events.Definition{f.event}, true)
+
+	require.NoError(t, err)
+	assert.Equal(t, []events.Announcement{{EventID: eventID, Kind: events.EmailCancellation, EmailCount: 1}}, report.Announcements)
+}
+
+func TestAddingAnEventThatHasEndedWarns(t *testing.T) {
+	f := newFixture(t, 3)
+
+	report := f.publish(f.event, servicetest.DefineEvent("new", f.event.StartsAt.AddDate(-1, 0, 0), 3))
+
+	require.Len(t, report.Warnings, 1)
+	assert.Contains(t, report.Warnings[0], `"new" has already ended`)
+}
+
+func TestAWrongYearCannotExpireTheRegistrantsDetails(t *testing.T) {
+	f := newFixture(t, 3)
+	f.register(1)
+	definition := servicetest.DefineEvent(eventID, f.event.StartsAt.AddDate(-1, 0, 0), 3)
+
+	_, err := f.store.Publish(t.Context(), []events.Definition{definition}, false)
+
+	assert.ErrorIs(t, err, events.ErrEventMovedToPast)
+}
+
+func TestMovingAnEventIntoTheRecentPastWarns(t *testing.T) {
+	f := newFixture(t, 3)
+	f.register(1)
+
+	report := f.publish(servicetest.DefineEvent(eventID, f.clock.Now().AddDate(0, 0, -7), 3))
+
+	require.Len(t, report.Warnings, 1)
+	assert.Contains(t, report.Warnings[0], "has already ended")
+}

@@ -14,6 +14,7 @@ import (
 	"sassafras/internal/content/contenttest"
 	"sassafras/internal/datadir"
 	"sassafras/internal/events"
+	"sassafras/internal/feed"
 )
 
 const (
@@ -62,4 +63,24 @@ func TestAKilledPublishLeavesTheLiveReleaseAndNoLock(t *testing.T) {
 	f.source.Remove("events.csv")
 	f.publishSummary("Next.")
 	require.Equal(t, "Next.", f.readBundle().Preserve.Summary)
+}
+
+// switchBreakingEventStore commits, and makes the switch that follows fail.
+type switchBreakingEventStore struct{ releases datadir.Versions }
+
+func (s switchBreakingEventStore) Publish(_ context.Context, _ []events.Definition, dryRun bool) (events.PublishReport, error) {
+	if dryRun {
+		return events.PublishReport{}, nil
+	}
+	return events.PublishReport{}, os.Mkdir(s.releases.Path("current"), 0o755)
+}
+
+func TestAFailedSwitchSaysThatEventsWerePublished(t *testing.T) {
+	f := newFixture(t)
+	f.source.Write("events.csv", contenttest.EventsHeader)
+	f.publisher.Events = switchBreakingEventStore{f.publisher.Directory.Releases()}
+
+	_, err := f.tryPublish(false)
+
+	require.ErrorIs(t, err, feed.ErrOnlyEventsPublished)
 }

@@ -30,6 +30,9 @@ const (
 // ErrNoEarlierRelease means that a rollback has nothing to restore.
 var ErrNoEarlierRelease = errors.New("there is no earlier release to roll back to")
 
+// ErrOnlyEventsPublished is the one failure of Publish that changes anything.
+var ErrOnlyEventsPublished = errors.New("events were published, but preserves and notices were not; publish again")
+
 // Basemap is the imported map.
 type Basemap interface {
 	// ID changes whenever tiles or elevations could.
@@ -75,6 +78,9 @@ func (p Publisher) Publish(ctx context.Context, catalog content.Catalog, dryRun 
 	if err != nil {
 		return Changes{}, err
 	}
+	if !catalog.HasNoticesFile && current.hasUnexpiredNotices(p.Now()) {
+		return Changes{}, ErrNoticesFileMissing
+	}
 
 	store := partStore{directory: p.Directory, isReadOnly: dryRun}
 	next, err := newBuilder(p, store, current.record.Assets).buildRelease(ctx, catalog)
@@ -85,7 +91,7 @@ func (p Publisher) Publish(ctx context.Context, catalog content.Catalog, dryRun 
 		return Changes{}, err
 	}
 	changes := compareReleases(current, next)
-	changes.Events = eventChanges
+	changes.Events, changes.Warnings = eventChanges, describeExpiredAdditions(changes.Notices, p.Now())
 	if dryRun {
 		return changes, nil
 	}
@@ -98,11 +104,15 @@ func (p Publisher) Publish(ctx context.Context, catalog content.Catalog, dryRun 
 	if err := errors.Join(writeRelease(p.Directory.Releases(), next), ctx.Err()); err != nil {
 		return Changes{}, err
 	}
-	// Events commit just before the switch, which is the step least likely to fail.
-	if changes.Events, err = p.publishEvents(ctx, catalog, false); err != nil {
+	// Events commit just before the switch, which is the step least likely to fail. An interrupt is
+	// ignored from here on, since it could cancel the wait for a commit that then succeeds.
+	if changes.Events, err = p.publishEvents(context.WithoutCancel(ctx), catalog, false); err != nil {
 		return Changes{}, err
 	}
-	return p.activateRelease(next.id, changes)
+	if changes, err = p.activateRelease(next.id, changes); err != nil && catalog.HasEventsFile {
+		return Changes{}, fmt.Errorf("%w: %w", ErrOnlyEventsPublished, err)
+	}
+	return changes, err
 }
 
 // Rollback restores the preserves and organization text that preceded the last change to them,

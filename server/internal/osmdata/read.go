@@ -10,6 +10,7 @@ import (
 	"slices"
 
 	"github.com/paulmach/orb"
+	"github.com/paulmach/osm"
 	"github.com/paulmach/osm/osmpbf"
 )
 
@@ -50,16 +51,15 @@ func readFile(ctx context.Context, file *os.File) (*Extract, error) {
 	if err != nil {
 		return nil, err
 	}
-	extract, err := readObjects(ctx, file)
+	extract, taggedNodeCount, err := readObjects(ctx, file)
 	if err != nil {
 		return nil, err
 	}
 	if len(extract.Nodes) == 0 {
 		return nil, ErrEmpty
 	}
-	// A file that is cut exactly between two blocks is well formed, and nodes are stored first.
-	if len(extract.Ways) == 0 {
-		return nil, fmt.Errorf("%w: it has %d nodes and no ways", ErrTruncated, len(extract.Nodes))
+	if err := checkCompleteness(extract, taggedNodeCount); err != nil {
+		return nil, err
 	}
 	if box := header.Bounds; box != nil && box.MinLon < box.MaxLon && box.MinLat < box.MaxLat {
 		extract.Bound = orb.Bound{Min: orb.Point{box.MinLon, box.MinLat}, Max: orb.Point{box.MaxLon, box.MaxLat}}
@@ -86,19 +86,23 @@ func readHeader(headerBlock io.Reader) (*osmpbf.Header, error) {
 	return header, nil
 }
 
-func readObjects(ctx context.Context, reader io.Reader) (*Extract, error) {
+// readObjects also counts the nodes that have any tag, which includes those that TaggedNodes omits.
+func readObjects(ctx context.Context, reader io.Reader) (extract *Extract, taggedNodeCount int, err error) {
 	scanner := osmpbf.New(ctx, reader, runtime.GOMAXPROCS(0))
 	defer scanner.Close()
 
 	var builder Builder
 	for scanner.Scan() {
+		if node, isNode := scanner.Object().(*osm.Node); isNode && len(node.Tags) > 0 {
+			taggedNodeCount++
+		}
 		builder.Add(scanner.Object())
 	}
 	if err := ctx.Err(); err != nil {
-		return nil, err
+		return nil, 0, err
 	}
 	if err := scanner.Err(); err != nil {
-		return nil, fmt.Errorf("%w: after byte %d: %w", ErrCorrupt, scanner.FullyScannedBytes(), err)
+		return nil, 0, fmt.Errorf("%w: after byte %d: %w", ErrCorrupt, scanner.FullyScannedBytes(), err)
 	}
-	return builder.Build(), nil
+	return builder.Build(), taggedNodeCount, nil
 }

@@ -12,12 +12,13 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"sassafras/internal/osmdata"
+	"sassafras/internal/osmdata/osmdatatest"
 )
 
 var (
-	headerBlock = encodeBlock("OSMHeader", encodeFeature("DenseNodes"))
-	nodeBlock   = encodeNodeBlock(1, 2, 3)
-	wayBlock    = encodeWayBlock(7, 1, 2, 3)
+	headerBlock = osmdatatest.EncodeBlock("OSMHeader", osmdatatest.EncodeFeature("DenseNodes"))
+	nodeBlock   = osmdatatest.EncodeNodeBlock(1, 2, 3)
+	wayBlock    = osmdatatest.EncodeWayBlock(7, 1, 2, 3)
 )
 
 func writeFile(t *testing.T, blocks ...[]byte) string {
@@ -51,22 +52,22 @@ func TestAWayHasItsTagsAndCoordinates(t *testing.T) {
 }
 
 func TestTheOrderOfAFileAndItsRepeatsDoNotMatter(t *testing.T) {
-	otherWayBlock := encodeWayBlock(9, 3, 1)
+	otherWayBlock := osmdatatest.EncodeWayBlock(9, 3, 1)
 
 	require.Equal(t,
 		readExtract(t, headerBlock, nodeBlock, wayBlock, otherWayBlock),
-		readExtract(t, headerBlock, otherWayBlock, encodeNodeBlock(3, 1), wayBlock, encodeNodeBlock(2, 3), wayBlock))
+		readExtract(t, headerBlock, otherWayBlock, osmdatatest.EncodeNodeBlock(3, 1), wayBlock, osmdatatest.EncodeNodeBlock(2, 3), wayBlock))
 }
 
 func TestANodeOutsideTheExtractIsMarkedMissing(t *testing.T) {
-	extract := readExtract(t, headerBlock, nodeBlock, encodeWayBlock(7, 1, 50, 3))
+	extract := readExtract(t, headerBlock, nodeBlock, osmdatatest.EncodeWayBlock(7, 1, 50, 3))
 
 	require.Equal(t, []osmdata.NodeIndex{0, osmdata.MissingNode, 2}, extract.FindWay(7).Nodes)
 	require.Len(t, extract.GetLineString(extract.FindWay(7)), 2)
 }
 
 func TestTheBoundComesFromTheHeader(t *testing.T) {
-	header := encodeBlock("OSMHeader", encodeBoundingBox(-4, 0, 4, 0), encodeFeature("DenseNodes"))
+	header := osmdatatest.EncodeBlock("OSMHeader", osmdatatest.EncodeBoundingBox(-4, 0, 4, 0), osmdatatest.EncodeFeature("DenseNodes"))
 
 	require.Equal(t, orb.Bound{Min: orb.Point{-4, 0}, Max: orb.Point{0, 4}}, readExtract(t, header, nodeBlock, wayBlock).Bound)
 }
@@ -95,15 +96,26 @@ func TestAFileCutAtAnyByteIsRefused(t *testing.T) {
 	}
 }
 
+func TestAFileCutBetweenTwoBlocksOfWaysIsRefused(t *testing.T) {
+	nodeIDs := make([]int64, 2000)
+	for index := range nodeIDs {
+		nodeIDs[index] = int64(index + 1)
+	}
+	blocks := [][]byte{headerBlock, osmdatatest.EncodeNodeBlock(nodeIDs...), wayBlock, osmdatatest.EncodeWayBlock(8, nodeIDs...)}
+
+	require.Len(t, readExtract(t, blocks...).Ways, 2)
+	requireRefusal(t, osmdata.ErrTruncated, blocks[:3]...)
+}
+
 func TestACorruptBlockIsRefused(t *testing.T) {
 	requireRefusal(t, osmdata.ErrCorrupt, headerBlock, nodeBlock, []byte("trailing text"))
-	requireRefusal(t, osmdata.ErrCorrupt, headerBlock, nodeBlock, encodeBlock("OSMData", []byte{0x0a, 0x7f}))
+	requireRefusal(t, osmdata.ErrCorrupt, headerBlock, nodeBlock, osmdatatest.EncodeBlock("OSMData", []byte{0x0a, 0x7f}))
 }
 
 func TestUnsupportedVariantsAreRefused(t *testing.T) {
-	historyHeader := encodeBlock("OSMHeader", encodeFeature("DenseNodes"), encodeFeature("HistoricalInformation"))
+	historyHeader := osmdatatest.EncodeBlock("OSMHeader", osmdatatest.EncodeFeature("DenseNodes"), osmdatatest.EncodeFeature("HistoricalInformation"))
 
-	requireRefusal(t, osmdata.ErrUnsupported, encodeBlock("OSMHeader", encodeFeature("OsmSchema-V0.6")), nodeBlock, wayBlock)
+	requireRefusal(t, osmdata.ErrUnsupported, osmdatatest.EncodeBlock("OSMHeader", osmdatatest.EncodeFeature("OsmSchema-V0.6")), nodeBlock, wayBlock)
 	requireRefusal(t, osmdata.ErrUnsupported, historyHeader, nodeBlock, wayBlock)
 }
 

@@ -105,6 +105,8 @@ func TestUnusableFilesAreRefusedWithTheirCause(t *testing.T) {
 		{"a shapefile", "\x00\x00\x27\x0a", "shapefile"},
 		{"a zipped shapefile", encodeZip(t, "trails.dbf", "", "trails.shp", ""), "shapefile"},
 		{"Esri JSON", `{"features":[{"attributes":{},"geometry":{"paths":[]}}]}`, "not GeoJSON"},
+		{"one page of an ArcGIS Server query", `{"type":"FeatureCollection","features":[],"exceededTransferLimit":true}`, "record limit"},
+		{"one page of an ArcGIS Online query", `{"type":"FeatureCollection","properties":{"exceededTransferLimit":true},"features":[]}`, "record limit"},
 		{"a KMZ with only a link", encodeZip(t, "doc.kml", kmlLink), "only links"},
 		{"truncated GeoJSON", "\n" + geoJSONLine[:50], "cut short at line 2"},
 		{"truncated KML", kmlLine[:50], "cut short"},

@@ -25,6 +25,8 @@ type geoJSONObject struct {
 	Geometry    *geoJSONObject
 	Geometries  []*geoJSONObject
 	Coordinates json.RawMessage
+	// ExceededTransferLimit marks one page of an ArcGIS query. ArcGIS Online puts it in Properties.
+	ExceededTransferLimit bool
 }
 
 // geoJSONPosition has pointers so that null is not read as 0.
@@ -37,6 +39,9 @@ func (p *parser) parseGeoJSON(content string) error {
 	}
 	if name := root.CRS.Properties.Name; name != "" && !geographicCRSPattern.MatchString(name) {
 		return fmt.Errorf("the coordinate system is %.80q: %w", name, ErrProjected)
+	}
+	if root.ExceededTransferLimit || string(root.Properties["exceededTransferLimit"]) == "true" {
+		return errors.New("ArcGIS left features out of this file, because the query reached its record limit; use Export Data on the layer instead")
 	}
 	switch root.Type {
 	case "":

@@ -24,6 +24,10 @@ var clockLayouts = []string{"15:04", "15:04:05", "3:04PM", "3:04:05PM", "3PM"}
 var (
 	// dateTimePattern captures the date, the clock time and the UTC offset.
 	dateTimePattern = regexp.MustCompile(`^(.+?)(?:(?: AT | |T)(\d{1,2}(?::[\d:.]+(?: ?[AP]\.?M\.?)?| ?[AP]\.?M\.?)) ?(Z|[+-]\d\d:?\d\d)?)?$`)
+	// serialDatePattern matches the day count that a spreadsheet saves for a cell with no date format.
+	serialDatePattern = regexp.MustCompile(`^\d{5}([.,]\d+)?$`)
+	// weekdayPattern captures the weekday of a spreadsheet's long date format, and the rest.
+	weekdayPattern  = regexp.MustCompile(`^(MON|TUE|WED|THU|FRI|SAT|SUN)[A-Z]*\.? (.+)$`)
 	meridiemPattern = regexp.MustCompile(` ?([AP])\.?M\.?$`)
 )
 
@@ -41,14 +45,24 @@ func Parse(value string) (Value, error) {
 	if err != nil {
 		return Value{}, fmt.Errorf("needs the time zone database: %w", err)
 	}
+	if serialDatePattern.MatchString(value) {
+		return Value{}, errors.New("is a spreadsheet's day number, not a date; format the column as a date and save the file again")
+	}
+	value, weekday := normalize(value), ""
+	if match := weekdayPattern.FindStringSubmatch(value); match != nil {
+		weekday, value = match[1], match[2]
+	}
 	errUnreadable := errors.New("is not a date that can be read; write it as 2027-05-08 07:00, or month first as 5/8/2027 7:00 AM")
-	match := dateTimePattern.FindStringSubmatch(normalize(value))
+	match := dateTimePattern.FindStringSubmatch(value)
 	if match == nil {
 		return Value{}, errUnreadable
 	}
 	date, isDate := parseWithLayouts(match[1], dateLayouts)
 	if !isDate || date.Year() < 2000 || date.Year() > 2200 {
 		return Value{}, errUnreadable
+	}
+	if weekday != "" && !strings.EqualFold(weekday, date.Format("Mon")) {
+		return Value{}, fmt.Errorf("falls on a %s; correct the date or the day of the week", date.Weekday())
 	}
 	if match[2] == "" {
 		return Value{Time: withLocation(date, location)}, nil

@@ -15,6 +15,7 @@ func TestSpellingsOfOneTimeAgree(t *testing.T) {
 	for _, value := range []string{
 		"2027-05-08 19:00", "2027-05-08T19:00:00", "2027/5/8 19:00", "5/8/2027 7:00 PM", "05/08/27 7:00:00 pm", "5/8/2027 7 p.m.",
 		"May 8, 2027 at 7:00\u202fPM", "8-May-27 19:00", "2027-05-08T23:00:00Z", "2027-05-08 16:00 -07:00",
+		"Saturday, May 8, 2027 7:00 PM", "Sat 5/8/2027 7:00 PM",
 	} {
 		t.Run(value, func(t *testing.T) {
 			parsed, err := localtime.Parse(value)
@@ -35,13 +36,14 @@ func TestADateAloneIsMidnightWithNoClock(t *testing.T) {
 
 func TestAmbiguousAndImpossibleTimesAreRefused(t *testing.T) {
 	testCases := map[string]string{
-		"2027-03-14 02:30":  "does not exist",
-		"2027-11-07 01:30":  "happens twice",
-		"25/12/2027 10:00":  "month first",
-		"2027-02-30 10:00":  "not a date",
-		"5/8/2027 13:00 PM": "not a date",
-		"5/8/2027 7":        "not a date",
-		"46515.29":          "not a date",
+		"2027-03-14 02:30":    "does not exist",
+		"2027-11-07 01:30":    "happens twice",
+		"25/12/2027 10:00":    "month first",
+		"2027-02-30 10:00":    "not a date",
+		"5/8/2027 13:00 PM":   "not a date",
+		"5/8/2027 7":          "not a date",
+		"46515.29":            "format the column as a date",
+		"Sunday, May 8, 2027": "falls on a Saturday",
 	}
 	for value, expectedCause := range testCases {
 		t.Run(value, func(t *testing.T) {

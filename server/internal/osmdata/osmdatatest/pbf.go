@@ -1,4 +1,6 @@
-package osmdata_test
+// Package osmdatatest encodes minimal PBF blocks for tests. Field numbers are those of
+// fileformat.proto and osmformat.proto.
+package osmdatatest
 
 import (
 	"encoding/binary"
@@ -6,8 +8,6 @@ import (
 
 	"google.golang.org/protobuf/encoding/protowire"
 )
-
-// This file encodes minimal PBF blocks. Field numbers are those of fileformat.proto and osmformat.proto.
 
 func encodeBytes(field protowire.Number, parts ...[]byte) []byte {
 	return protowire.AppendBytes(protowire.AppendTag(nil, field, protowire.BytesType), slices.Concat(parts...))
@@ -27,18 +27,20 @@ func encodeDeltas(field protowire.Number, values ...int64) []byte {
 	return encodeBytes(field, packed)
 }
 
-func encodeBlock(blobType string, fields ...[]byte) []byte {
+// EncodeBlock returns one uncompressed block with its length prefix and header.
+func EncodeBlock(blobType string, fields ...[]byte) []byte {
 	blob := encodeBytes(1, fields...)
 	header := slices.Concat(encodeBytes(1, []byte(blobType)), encodeVarint(3, uint64(len(blob))))
 	return slices.Concat(binary.BigEndian.AppendUint32(nil, uint32(len(header))), header, blob)
 }
 
-func encodeFeature(name string) []byte {
+// EncodeFeature returns a required feature of a header block.
+func EncodeFeature(name string) []byte {
 	return encodeBytes(4, []byte(name))
 }
 
-// encodeBoundingBox takes whole degrees in the order left, right, top, bottom.
-func encodeBoundingBox(degrees ...int64) []byte {
+// EncodeBoundingBox takes whole degrees in the order left, right, top, bottom.
+func EncodeBoundingBox(degrees ...int64) []byte {
 	var fields [][]byte
 	for index, value := range degrees {
 		fields = append(fields, encodeVarint(protowire.Number(index+1), protowire.EncodeZigZag(value*1e9)))
@@ -48,11 +50,11 @@ func encodeBoundingBox(degrees ...int64) []byte {
 
 func encodeDataBlock(group []byte) []byte {
 	stringTable := encodeBytes(1, encodeBytes(1), encodeBytes(1, []byte("highway")), encodeBytes(1, []byte("primary")))
-	return encodeBlock("OSMData", stringTable, encodeBytes(2, group))
+	return EncodeBlock("OSMData", stringTable, encodeBytes(2, group))
 }
 
-// encodeNodeBlock puts node n at latitude n and longitude -n.
-func encodeNodeBlock(ids ...int64) []byte {
+// EncodeNodeBlock puts node n at latitude n and longitude -n.
+func EncodeNodeBlock(ids ...int64) []byte {
 	var lats, lngs []int64
 	for _, id := range ids {
 		lats, lngs = append(lats, id*1e7), append(lngs, -id*1e7)
@@ -60,7 +62,7 @@ func encodeNodeBlock(ids ...int64) []byte {
 	return encodeDataBlock(encodeBytes(2, encodeDeltas(1, ids...), encodeDeltas(8, lats...), encodeDeltas(9, lngs...)))
 }
 
-// encodeWayBlock tags the way highway=primary.
-func encodeWayBlock(id uint64, nodeIDs ...int64) []byte {
+// EncodeWayBlock tags the way highway=primary.
+func EncodeWayBlock(id uint64, nodeIDs ...int64) []byte {
 	return encodeDataBlock(encodeBytes(3, encodeVarint(1, id), encodeBytes(2, []byte{1}), encodeBytes(3, []byte{2}), encodeDeltas(8, nodeIDs...)))
 }
