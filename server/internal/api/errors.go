@@ -108,7 +108,7 @@ func selectErrorReply(err error) errorReply {
 		}
 		return errorReply{fiberErr.Code, replyInvalidRequest.code, replyInvalidRequest.message}
 	}
-	if database.IsUnavailable(err) {
+	if database.IsUnavailable(err) || database.IsNotMigrated(err) {
 		return replyUnavailable
 	}
 	return replyInternalError

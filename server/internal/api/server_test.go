@@ -55,6 +55,13 @@ func TestWithoutPostgresEventsSignInAndRegistrationsAnswer503(t *testing.T) {
 	}
 }
 
+func TestBeforeMigrationEventsAnswer503(t *testing.T) {
+	environment := createEnvironment(t)
+	require.NoError(t, servicetest.ConnectDatabase(t, environment.database).Exec("DROP TABLE events CASCADE").Error)
+
+	requireError(t, environment.startServer().Get(t, "/feed/events.json"), http.StatusServiceUnavailable, contract.ErrorCodeUnavailable)
+}
+
 func TestHealthReportsEachDependency(t *testing.T) {
 	const ok, unavailable = contract.DependencyStatusOk, contract.DependencyStatusUnavailable
 	withoutPostgres := createEnvironmentWithoutPostgres(t)

@@ -187,6 +187,15 @@ func TestAddressIgnoresCaseAndSurroundingSpaces(t *testing.T) {
 	assert.Equal(t, existing.User, session.User)
 }
 
+func TestAddressIgnoresInvisibleFormattingCharacters(t *testing.T) {
+	f := newFixture(t)
+	require.NoError(t, f.service.SendCode(t.Context(), client, "\u202a"+email+"\u202c\u200b"))
+
+	_, err := f.service.SignIn(t.Context(), client, email, f.lastCode)
+
+	assert.NoError(t, err)
+}
+
 func TestMalformedAddressesAreRefused(t *testing.T) {
 	f := newFixture(t)
 	for _, address := range []string{

@@ -9,8 +9,10 @@ import (
 	"slices"
 	"strings"
 	"time"
+	"unicode"
 
 	"golang.org/x/crypto/bcrypt"
+	"golang.org/x/text/runes"
 	"gorm.io/gorm"
 )
 
@@ -141,8 +143,10 @@ func generateCode() (string, error) {
 	return fmt.Sprintf("%06d", number), nil
 }
 
-// normalizeEmail accepts one bare address, ignoring case and surrounding spaces.
+// normalizeEmail accepts one bare address, ignoring case, surrounding spaces and the invisible
+// formatting characters that come with an address pasted from a contact card.
 func normalizeEmail(email string) (string, error) {
+	email = runes.Remove(runes.In(unicode.Cf)).String(email)
 	email = strings.ToLower(strings.TrimSpace(email))
 	address, err := mail.ParseAddress(email)
 	if err != nil || address.Address != email {

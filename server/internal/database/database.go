@@ -28,8 +28,12 @@ import (
 const (
 	connectTimeout = 3 * time.Second
 	maxIdleTime    = time.Minute
-	// undefinedTableCode is a SQLSTATE.
-	undefinedTableCode = "42P01"
+)
+
+// SQLSTATE codes.
+const (
+	undefinedTableCode      = "42P01"
+	readOnlyTransactionCode = "25006"
 )
 
 // unavailableClasses are the SQLSTATE classes for connection exceptions, insufficient resources
@@ -106,13 +110,13 @@ func IsNotMigrated(err error) bool {
 	return ok && postgresError.Code == undefinedTableCode
 }
 
-// IsUnavailable reports whether err means that PostgreSQL is down, overloaded or too slow.
+// IsUnavailable reports whether err means that PostgreSQL is down, overloaded, too slow or read-only.
 func IsUnavailable(err error) bool {
 	if _, ok := errors.AsType[*pgconn.ConnectError](err); ok {
 		return true
 	}
 	if postgresError, ok := errors.AsType[*pgconn.PgError](err); ok {
-		return slices.Contains(unavailableClasses, postgresError.Code[:2])
+		return postgresError.Code == readOnlyTransactionCode || slices.Contains(unavailableClasses, postgresError.Code[:2])
 	}
 	if _, ok := errors.AsType[net.Error](err); ok {
 		return true

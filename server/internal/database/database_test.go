@@ -42,3 +42,9 @@ func TestPoolRecoversFromTerminatedConnection(t *testing.T) {
 	assert.True(t, database.IsUnavailable(err))
 	assert.NoError(t, database.CheckHealth(t.Context(), db))
 }
+
+func TestReadOnlyDatabaseMeansUnavailable(t *testing.T) {
+	err := servicetest.OpenDatabase(t).Exec("SET TRANSACTION READ ONLY; DELETE FROM users").Error
+
+	assert.True(t, database.IsUnavailable(err), err)
+}
