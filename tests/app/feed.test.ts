@@ -93,9 +93,12 @@ test("only the files of the current release are kept", async () => {
   expect(phone.controls.listFiles()).toEqual(["feed/oak-hill.2.json"]);
 });
 
-test("a damaged bundle file is fetched again", async () => {
+test.each([
+  ["is truncated", '{"preserve":'],
+  ["has no trail network", JSON.stringify({ ...oakHill, network: undefined })],
+])("a bundle file that %s is fetched again", async (_name, content) => {
   const phone = await createSynchronizedPhone();
-  await phone.adapters.fileSystem.writeFile("feed/oak-hill.1.json", '{"preserve":');
+  await phone.adapters.fileSystem.writeFile("feed/oak-hill.1.json", content);
 
   await phone.launch();
   await synchronizeFeed();

@@ -2,9 +2,15 @@ import {
   zFeedIndex,
   zNoticeList,
   zOrganization,
+  zPreserve,
   zPreserveBundle,
+  zTrail,
+  type Boundary,
   type PreserveBundle,
   type Tagged,
+  type TrailElevation,
+  type TrailGeometry,
+  type TrailSegment,
 } from "@sassafras/shared/api";
 import { z } from "zod";
 
@@ -30,6 +36,24 @@ const feedRecordSchema = z.object({
 
 const feedRecord = defineRecord("feed", 1, feedRecordSchema);
 
+/** Accepts any object or array without reading its contents. */
+function createOpaqueSchema<Data>(): z.ZodType<Data> {
+  return z.custom<Data>((value) => typeof value === "object" && value !== null);
+}
+
+// A stored bundle was validated in full when it was fetched. Its coordinates are not validated
+// again, because that would be most of the work before the first screen.
+const storedBundleSchema = zPreserveBundle.extend({
+  preserve: zPreserve.extend({ boundary: createOpaqueSchema<Boundary>() }),
+  trails: z.array(
+    zTrail.extend({
+      geometry: createOpaqueSchema<TrailGeometry>(),
+      elevation: createOpaqueSchema<TrailElevation>().nullable(),
+    }),
+  ),
+  network: createOpaqueSchema<TrailSegment[]>(),
+});
+
 type StoredFeed = Pick<
   FeedState,
   "index" | "organization" | "notices" | "noticesCheckedAt" | "bundles"
@@ -40,10 +64,13 @@ function getBundleFileName({ preserve }: PreserveBundle): string {
 }
 
 /** Null when the file is missing or damaged. */
-export async function readBundleFile(path: string): Promise<PreserveBundle | null> {
+export async function readBundleFile(
+  path: string,
+  schema: z.ZodType<PreserveBundle> = zPreserveBundle,
+): Promise<PreserveBundle | null> {
   const { fileSystem } = getAdapters();
   if (!(await fileSystem.exists(path))) return null;
-  return parseJson(await fileSystem.readText(path), zPreserveBundle);
+  return parseJson(await fileSystem.readText(path), schema);
 }
 
 /** Leaves out and removes any damaged bundle, which the next synchronization fetches again. */
@@ -55,7 +82,7 @@ export async function readStoredFeed(): Promise<StoredFeed | null> {
   const bundles = await Promise.all(
     bundleFileNames.map(async (fileName) => {
       const path = `${BUNDLE_DIRECTORY}/${fileName}`;
-      const bundle = await readBundleFile(path);
+      const bundle = await readBundleFile(path, storedBundleSchema);
       if (!bundle) await getAdapters().fileSystem.remove(path);
       return bundle;
     }),
