@@ -14,8 +14,9 @@ import { PreserveOverview } from "../components/preserveDetail/PreserveOverview"
 import { TrailSection } from "../components/preserveDetail/TrailSection";
 import { VisitingSection } from "../components/preserveDetail/VisitingSection";
 import { SpeciesSections } from "../components/species/SpeciesSections";
-import { ActionBar, Button, OverlayStatusBar, Row } from "../components/ui";
+import { ActionBar, Button, Row } from "../components/ui";
 import { WeatherStrip } from "../components/weather/WeatherStrip";
+import { useIsTextLarge } from "../hooks/useIsTextLarge";
 import { useRefreshControl } from "../hooks/useRefreshControl";
 import { synchronizeFeed } from "../services/feed/feedSynchronization";
 import { createThemedStyles, radii, spacing } from "../theme";
@@ -28,13 +29,14 @@ export function PreserveScreen({ bundle }: { bundle: PreserveBundle }): ReactEle
   const refreshControl = useRefreshControl(synchronizeFeed);
   const photoHeight = Math.round(useWindowDimensions().height * PHOTO_HEIGHT_FRACTION);
   const [isPastPhoto, setIsPastPhoto] = useState(false);
+  const isTextLarge = useIsTextLarge();
   const { preserve } = bundle;
   const preserveId = preserve.id;
   const photoEndOffset = photoHeight - radii.sheet - insets.top - DETAIL_HEADER_HEIGHT;
+  const mainButtonStyle = isTextLarge ? styles.fullWidth : styles.mainButton;
 
   return (
     <View style={styles.screen}>
-      {!isPastPhoto && preserve.photos.length > 0 && <OverlayStatusBar style="light" />}
       <ScrollView
         refreshControl={refreshControl}
         scrollEventThrottle={32}
@@ -44,7 +46,10 @@ export function PreserveScreen({ bundle }: { bundle: PreserveBundle }): ReactEle
         <View style={styles.content}>
           <PreserveHeadline bundle={bundle} />
           <Row shouldWrap style={styles.buttons}>
-            <PackButton preserveId={preserveId} style={styles.packButton} />
+            <PackButton
+              preserveId={preserveId}
+              style={[styles.packButton, isTextLarge && styles.fullWidth]}
+            />
             <Button
               label="Log visit"
               icon="create-outline"
@@ -65,19 +70,19 @@ export function PreserveScreen({ bundle }: { bundle: PreserveBundle }): ReactEle
       </ScrollView>
       <DetailHeader preserve={preserve} isOpaque={isPastPhoto} />
       <ActionBar>
-        <Row style={styles.buttons}>
+        <Row shouldWrap={isTextLarge} style={styles.buttons}>
           <Button
             label="Directions"
             icon="navigate-outline"
             variant="outlined"
             onPress={() => router.push(`/preserves/${preserveId}/directions`)}
-            style={styles.mainButton}
+            style={mainButtonStyle}
           />
           <Button
             label="Trail map"
             icon="map-outline"
             onPress={() => router.push(`/preserves/${preserveId}/trail-map`)}
-            style={styles.mainButton}
+            style={mainButtonStyle}
           />
         </Row>
       </ActionBar>
@@ -100,4 +105,5 @@ const useStyles = createThemedStyles((colors) => ({
   packButton: { flexGrow: 3, flexBasis: 176 },
   visitButton: { flexGrow: 1 },
   mainButton: { flex: 1 },
+  fullWidth: { flexBasis: "100%" },
 }));

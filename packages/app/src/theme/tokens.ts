@@ -13,6 +13,8 @@ export const shadows = {
 
 /** iOS scales text by up to 3.6, at which a phone fits less than one word of a title on a line. */
 export const MAX_FONT_SCALE = 2;
+/** For titles, which are large already, and for text that floats over a map. */
+export const REDUCED_MAX_FONT_SCALE = 1.5;
 
 export const PRESSED_OPACITY = 0.65;
 export const DISABLED_OPACITY = 0.45;

@@ -6,6 +6,7 @@ import { StyleSheet, View } from "react-native";
 
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useDistance } from "../../hooks/useDistance";
+import { useIsTextLarge } from "../../hooks/useIsTextLarge";
 import { useOpenStatus } from "../../hooks/useOpenStatus";
 import { spacing } from "../../theme";
 import { OpenStatusPill } from "../preserves/OpenStatusPill";
@@ -14,10 +15,11 @@ import { Button, Card, PreservePhoto, Row, Text } from "../ui";
 export function PinCard({ preserve }: { preserve: Preserve }): ReactElement {
   const distance = useDistance(preserve);
   const openStatus = useOpenStatus(preserve);
+  const isTextLarge = useIsTextLarge();
   useAnnouncement(preserve.name);
   return (
     <Card variant="floating" style={styles.card}>
-      <PreservePhoto preserveId={preserve.id} style={styles.photo} />
+      {!isTextLarge && <PreservePhoto preserveId={preserve.id} style={styles.photo} />}
       <View style={styles.text}>
         <Text role="heading" variant="name">
           {preserve.name}

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { createThemedStyles, spacing } from "../../theme";
 import { FavoriteButton } from "../favorites/FavoriteButton";
 import { BackButton, OfflinePill, Row, Text } from "../ui";
+import { StatusBarScrim } from "./StatusBarScrim";
 
 export const DETAIL_HEADER_HEIGHT = 56;
 
@@ -27,6 +28,7 @@ export function DetailHeader({ preserve, isOpaque }: DetailHeaderProps): ReactEl
         isOpaque && styles.opaque,
       ]}
     >
+      {!isOpaque && preserve.photos.length > 0 && <StatusBarScrim />}
       <BackButton isFloating={!isOpaque} />
       <View style={styles.title}>
         {isOpaque && (

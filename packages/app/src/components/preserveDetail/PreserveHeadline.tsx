@@ -35,7 +35,7 @@ export function PreserveHeadline({ bundle }: { bundle: PreserveBundle }): ReactE
       <Text role="heading" variant="title">
         {preserve.name}
       </Text>
-      <Row style={styles.status}>
+      <Row shouldWrap style={styles.status}>
         <OpenStatusPill status={openStatus} />
         <Text variant="caption" color="textMuted" style={styles.facts}>
           {facts.filter(Boolean).join(" · ")}
@@ -49,5 +49,5 @@ export function PreserveHeadline({ bundle }: { bundle: PreserveBundle }): ReactE
 const styles = StyleSheet.create({
   container: { gap: spacing.xs },
   status: { marginBottom: spacing.sm },
-  facts: { flex: 1 },
+  facts: { flexGrow: 1, flexBasis: "50%" },
 });

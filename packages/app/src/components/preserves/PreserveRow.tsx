@@ -6,6 +6,7 @@ import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useDistance } from "../../hooks/useDistance";
+import { useIsTextLarge } from "../../hooks/useIsTextLarge";
 import { useOpenStatus } from "../../hooks/useOpenStatus";
 import { spacing } from "../../theme";
 import { ClosurePill } from "../notices/ClosurePill";
@@ -35,13 +36,14 @@ export const PreserveRow = memo(function PreserveRow({
 }: PreserveRowProps): ReactElement {
   const distance = useDistance(preserve, origin);
   const openStatus = useOpenStatus(preserve);
+  const isTextLarge = useIsTextLarge();
   return (
     <Touchable
       testID="preserve-row"
       onPress={() => router.push(`/preserves/${preserve.id}`)}
       style={styles.row}
     >
-      <PreservePhoto preserveId={preserve.id} style={styles.photo} />
+      {!isTextLarge && <PreservePhoto preserveId={preserve.id} style={styles.photo} />}
       <View style={styles.text}>
         <Text variant="rowTitle">{preserve.name}</Text>
         <Row>

@@ -2,7 +2,15 @@ import type { ReactElement } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { useAnnouncement } from "../../hooks/useAnnouncement";
-import { fontFamilies, radii, sizes, spacing, useTheme, type Tone } from "../../theme";
+import {
+  fontFamilies,
+  MAX_FONT_SCALE,
+  radii,
+  sizes,
+  spacing,
+  useTheme,
+  type Tone,
+} from "../../theme";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -25,6 +33,7 @@ export interface BannerProps {
   action?: { label: string; onPress: () => void };
   /** Announces the banner to screen readers when it appears or its title changes. */
   isAlert?: boolean;
+  maxFontScale?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -36,9 +45,11 @@ export function Banner({
   icon = DEFAULT_ICONS[tone],
   action,
   isAlert = false,
+  maxFontScale = MAX_FONT_SCALE,
   style,
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
+  const textProps = { color: tone, maxFontSizeMultiplier: maxFontScale };
   useAnnouncement(isAlert ? (title ?? message) : undefined);
   return (
     <View
@@ -47,9 +58,9 @@ export function Banner({
     >
       <Icon name={icon} size={18} color={tone} />
       <View style={styles.text}>
-        <Text variant="note" color={tone}>
+        <Text variant="note" {...textProps}>
           {title ? (
-            <Text variant="note" color={tone} style={styles.title}>
+            <Text variant="note" {...textProps} style={styles.title}>
               {title}
             </Text>
           ) : null}
@@ -57,14 +68,14 @@ export function Banner({
           {message}
         </Text>
         {footnote ? (
-          <Text variant="fine" color={tone}>
+          <Text variant="fine" {...textProps}>
             {footnote}
           </Text>
         ) : null}
       </View>
       {action && (
         <Touchable onPress={() => action.onPress()} style={styles.action}>
-          <Text variant="label" color={tone} style={styles.actionLabel}>
+          <Text variant="label" {...textProps} style={styles.actionLabel}>
             {action.label}
           </Text>
         </Touchable>

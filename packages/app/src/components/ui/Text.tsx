@@ -1,7 +1,13 @@
 import type { ReactElement } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 
-import { MAX_FONT_SCALE, typography, useTheme, type Colors } from "../../theme";
+import {
+  MAX_FONT_SCALE,
+  REDUCED_MAX_FONT_SCALE,
+  typography,
+  useTheme,
+  type Colors,
+} from "../../theme";
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
@@ -19,7 +25,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={variant === "title" ? REDUCED_MAX_FONT_SCALE : MAX_FONT_SCALE}
       style={[
         typography[variant],
         { color: colors[color] },
