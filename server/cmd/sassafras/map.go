@@ -57,6 +57,9 @@ func printImportReport(output io.Writer, report basemap.ImportReport, duration t
 	fmt.Fprintf(output, "  Elevation files:    %d\n", report.ElevationFileCount)
 	fmt.Fprintf(output, "  Road segments:      %d\n", report.Roads.SegmentCount)
 	fmt.Fprintf(output, "  Turn restrictions:  %d applied, %d skipped\n", report.Roads.AppliedRestrictionCount, report.Roads.SkippedRestrictionCount)
+	if report.Roads.SegmentCount == 0 {
+		fmt.Fprintln(output, "warning: the extract has no roads that a car may use, so every request for directions will fail.")
+	}
 	if report.RelationCount == 0 {
 		fmt.Fprintln(output, "warning: the extract has no turn restrictions or multipolygons, which come last in a file; check that it was downloaded in full.")
 	}

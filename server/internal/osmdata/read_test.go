@@ -114,9 +114,11 @@ func TestACorruptBlockIsRefused(t *testing.T) {
 
 func TestUnsupportedVariantsAreRefused(t *testing.T) {
 	historyHeader := osmdatatest.EncodeBlock("OSMHeader", osmdatatest.EncodeFeature("DenseNodes"), osmdatatest.EncodeFeature("HistoricalInformation"))
+	locationsHeader := osmdatatest.EncodeBlock("OSMHeader", osmdatatest.EncodeFeature("DenseNodes"), osmdatatest.EncodeOptionalFeature("LocationsOnWays"))
 
 	requireRefusal(t, osmdata.ErrUnsupported, osmdatatest.EncodeBlock("OSMHeader", osmdatatest.EncodeFeature("OsmSchema-V0.6")), nodeBlock, wayBlock)
 	requireRefusal(t, osmdata.ErrUnsupported, historyHeader, nodeBlock, wayBlock)
+	requireRefusal(t, osmdata.ErrUnsupported, locationsHeader, nodeBlock, wayBlock)
 }
 
 func TestReadStopsWhenItsContextIsCancelled(t *testing.T) {

@@ -39,6 +39,11 @@ func EncodeFeature(name string) []byte {
 	return encodeBytes(4, []byte(name))
 }
 
+// EncodeOptionalFeature returns an optional feature of a header block.
+func EncodeOptionalFeature(name string) []byte {
+	return encodeBytes(5, []byte(name))
+}
+
 // EncodeBoundingBox takes whole degrees in the order left, right, top, bottom.
 func EncodeBoundingBox(degrees ...int64) []byte {
 	var fields [][]byte
