@@ -39,7 +39,8 @@ export function EventList({ events, now, emptyState }: EventListProps): ReactEle
       ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={emptyState}
       stickySectionHeadersEnabled={false}
-      initialNumToRender={20}
+      initialNumToRender={12}
+      windowSize={7}
       refreshControl={refreshControl}
       contentContainerStyle={styles.content}
     />
