@@ -6,15 +6,29 @@ interface ManifestEntry {
   $: Record<string, string>;
 }
 
-describe("the server's address", () => {
-  function getApiBaseUrl(variables: Record<string, string>) {
-    const environment = jest.replaceProperty(process, "env", { NODE_ENV: "test", ...variables });
-    try {
-      return createConfig().extra?.apiBaseUrl;
-    } finally {
-      environment.restore();
-    }
+function getConfig(variables: Record<string, string>) {
+  const environment = jest.replaceProperty(process, "env", { NODE_ENV: "test", ...variables });
+  try {
+    return createConfig();
+  } finally {
+    environment.restore();
   }
+}
+
+describe("the server's address", () => {
+  const getApiBaseUrl = (variables: Record<string, string>) =>
+    getConfig(variables).extra?.apiBaseUrl;
+
+  test.each([
+    ["development", true],
+    ["production", false],
+  ])("a %s build allows plain HTTP to the local network: %s", (variant, isAllowed) => {
+    const { ios } = getConfig({ APP_VARIANT: variant, API_BASE_URL: "https://example.org" });
+    expect(ios?.infoPlist?.NSAppTransportSecurity).toEqual({
+      NSAllowsArbitraryLoads: false,
+      NSAllowsLocalNetworking: isAllowed,
+    });
+  });
 
   test.each(["", "http://example.org"])("a production build refuses %j", (url) => {
     const variables = { APP_VARIANT: "production", API_BASE_URL: url };

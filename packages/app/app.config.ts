@@ -54,6 +54,11 @@ export default function createConfig(): ExpoConfig {
       bundleIdentifier: appIdentifier,
       config: { usesNonExemptEncryption: false },
       infoPlist: {
+        // Plain HTTP reaches only a development server. Android allows it only in debug builds.
+        NSAppTransportSecurity: {
+          NSAllowsArbitraryLoads: false,
+          NSAllowsLocalNetworking: !isReleaseBuild(),
+        },
         // AsyncStorage holds the visits and favorites, and is excluded from backups by default.
         RCTAsyncStorageExcludeFromBackup: false,
         // Without this, "Save Image" in the share sheet terminates the app.
@@ -70,7 +75,8 @@ export default function createConfig(): ExpoConfig {
       blockedPermissions: BLOCKED_ANDROID_PERMISSIONS,
     },
     plugins: [
-      "expo-router",
+      // The sitemap is a developer's list of every route, which a link could open.
+      ["expo-router", { sitemap: false }],
       "@react-native-community/datetimepicker",
       "./plugins/withAndroidBackupRules.js",
       ["react-native-maps", { androidGoogleMapsApiKey: getAndroidMapsApiKey() }],
