@@ -9,6 +9,7 @@ import (
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+	"golang.org/x/crypto/bcrypt"
 
 	"sassafras/internal/auth"
 	"sassafras/internal/config"
@@ -64,6 +65,7 @@ func (e *testEnvironment) createOptions() Options {
 	require.NoError(e.t, err)
 	authService, err := auth.NewService(auth.Options{
 		DB: db, Settings: config.Auth{JWTSecret: servicetest.JWTSecret}, CodeSender: sender, UserReleaser: store, Now: time.Now,
+		CodeHashCost: bcrypt.MinCost,
 	})
 	require.NoError(e.t, err)
 	return Options{
@@ -95,7 +97,7 @@ func startServerWithOptions(t *testing.T, options Options) testServer {
 	return testServer{Client: servicetest.Client{BaseURL: "http://" + listener.Addr().String()}, t: t, options: options}
 }
 
-// signIn skips the emailed code, whose hashing is too slow for hundreds of users.
+// signIn skips the emailed code, which is too slow for hundreds of users.
 func (s testServer) signIn(email string) servicetest.Client {
 	return servicetest.Client{BaseURL: s.BaseURL, Token: servicetest.CreateSessionToken(s.t, s.options.Auth, email)}
 }

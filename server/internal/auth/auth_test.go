@@ -48,6 +48,7 @@ func (f *fixture) createReplica(requestsPerHour int) *auth.Service {
 		CodeSender:   f,
 		UserReleaser: events.NewStore(f.db, f.clock.Now),
 		Now:          f.clock.Now,
+		CodeHashCost: bcrypt.MinCost,
 	})
 	require.NoError(f.t, err)
 	return service

@@ -80,7 +80,7 @@ func (s *Service) SignIn(ctx context.Context, client, email, code string) (Sessi
 }
 
 func (s *Service) storeCode(ctx context.Context, email, code string) error {
-	codeHash, err := bcrypt.GenerateFromPassword([]byte(code), bcrypt.DefaultCost)
+	codeHash, err := bcrypt.GenerateFromPassword([]byte(code), s.codeHashCost)
 	if err != nil {
 		return err
 	}

@@ -2,12 +2,14 @@
 package auth
 
 import (
+	"cmp"
 	"context"
 	"errors"
 	"fmt"
 	"time"
 
 	"github.com/google/uuid"
+	"golang.org/x/crypto/bcrypt"
 	"gorm.io/gorm"
 
 	"sassafras/internal/config"
@@ -40,6 +42,8 @@ type Options struct {
 	CodeSender   CodeSender
 	UserReleaser UserReleaser
 	Now          func() time.Time
+	// CodeHashCost is the bcrypt cost of stored codes. 0 means bcrypt.DefaultCost.
+	CodeHashCost int
 }
 
 // Service keeps all of its state in PostgreSQL, so every limit holds across replicas.
@@ -50,6 +54,7 @@ type Service struct {
 	codeSender   CodeSender
 	userReleaser UserReleaser
 	now          func() time.Time
+	codeHashCost int
 }
 
 // NewService refuses a secret that is too short to sign tokens safely.
@@ -65,6 +70,7 @@ func NewService(options Options) (*Service, error) {
 		codeSender:   options.CodeSender,
 		userReleaser: options.UserReleaser,
 		now:          options.Now,
+		codeHashCost: cmp.Or(options.CodeHashCost, bcrypt.DefaultCost),
 	}, nil
 }
 

@@ -23,6 +23,8 @@ import (
 const (
 	defaultDatabaseURL = "postgres://postgres@127.0.0.1:5432/postgres"
 	maxConnections     = 4
+	// connectTimeoutSeconds replaces the server's default, which a machine that is busy compiling can exceed.
+	connectTimeoutSeconds = "60"
 )
 
 // CreateDatabase creates a migrated database that is dropped when the test ends.
@@ -36,6 +38,9 @@ func CreateDatabase(t testing.TB) config.Database {
 	databaseURL, err := url.Parse(serverURL)
 	require.NoError(t, err)
 	databaseURL.Path = name
+	query := databaseURL.Query()
+	query.Set("connect_timeout", connectTimeoutSeconds)
+	databaseURL.RawQuery = query.Encode()
 	settings := config.Database{URL: databaseURL.String(), MaxConnections: maxConnections}
 
 	db, err := database.Open(settings)
