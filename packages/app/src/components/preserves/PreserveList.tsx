@@ -45,6 +45,8 @@ export function PreserveList({
       )}
       ListHeaderComponent={items.length > 0 ? header : null}
       ListEmptyComponent={feedStatus === "ready" ? emptyState : <FeedFallback />}
+      // The default of 21 screens mounts about 70 rows while the user starts typing.
+      windowSize={7}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
