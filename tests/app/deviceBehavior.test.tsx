@@ -20,7 +20,7 @@ import { SafeAreaInsetsContext } from "react-native-safe-area-context";
 import { createBundle } from "./support/bundles";
 import { openApp } from "./support/openApp";
 import { createPhone } from "./support/phone";
-import { pressLabel } from "./support/trailMap";
+import { openTrailMap, pressLabel } from "./support/trailMap";
 
 const isIos = Platform.OS === "ios";
 const question = { title: "Sure?", message: "It is final.", confirmLabel: "Yes" };
@@ -138,6 +138,24 @@ if (!isIos) {
 
       await pressBack();
       expect(screen.queryByText("Near you")).toBeNull();
+    });
+
+    test("closes a selected trail and stays on the trail map", async () => {
+      await openTrailMap();
+      await pressLabel(/^Creek Trail,/);
+
+      await pressBack();
+
+      expect(screen.getByText("Legend")).toBeOnTheScreen();
+    });
+
+    test("ends guidance and stays on the trail map", async () => {
+      await openTrailMap();
+      await pressLabel("Back to parking");
+
+      await pressBack();
+
+      expect(screen.getByLabelText("Back to parking")).toBeOnTheScreen();
     });
 
     test("leaves a screen above the map, and keeps the map's selection", async () => {

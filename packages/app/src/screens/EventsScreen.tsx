@@ -8,6 +8,7 @@ import { PreserveFilterSheet } from "../components/events/PreserveFilterSheet";
 import { Chip, EmptyState, Row, Screen } from "../components/ui";
 import { useCurrentTime } from "../hooks/useCurrentTime";
 import { useRegisteredEvents, useUpcomingEvents } from "../hooks/useEvents";
+import { useIsTextLarge } from "../hooks/useIsTextLarge";
 import { useProfile } from "../stores/accountStore";
 import { useEventStore } from "../stores/eventStore";
 import { useBundle } from "../stores/feedStore";
@@ -27,13 +28,14 @@ export function EventsScreen({ preserveId, view }: EventsParameters): ReactEleme
   const registeredEvents = useRegisteredEvents();
   const hasList = useEventStore((state) => state.list !== null);
   const [isFilterOpen, setIsFilterOpen] = useState(false);
+  const isTextLarge = useIsTextLarge();
   const isSignUpsView = view === "sign-ups";
   const filterLabel = preserve?.name ?? "All preserves";
   const emptyState = isSignUpsView ? <NoSignUps /> : <NoEvents preserveName={preserve?.name} />;
 
   return (
     <Screen title="Events" isTab isScrollable={false}>
-      <Row style={styles.chips}>
+      <Row shouldWrap={isTextLarge} style={styles.chips}>
         <Chip
           label={filterLabel}
           icon="chevron-down"

@@ -13,10 +13,11 @@ import { isSelectionValid, type Selection, selectTrails } from "../components/tr
 import { SelectionPanel } from "../components/trailMap/SelectionPanel";
 import { TrailMapCanvas } from "../components/trailMap/TrailMapCanvas";
 import { WhereAmISheet } from "../components/trailMap/WhereAmISheet";
+import { OverlayStatusBar } from "../components/ui";
 import { getOverviewBounds, getTrailBounds } from "../domain/trailBounds";
+import { useAndroidBack } from "../hooks/useAndroidBack";
 import { useClosures } from "../hooks/useClosures";
 import { useKeepScreenOn } from "../hooks/useKeepScreenOn";
-import { useOverlayStatusBar } from "../hooks/useOverlayStatusBar";
 import { useTrailMapCamera } from "../hooks/useTrailMapCamera";
 import { useTrailMapLayout } from "../hooks/useTrailMapLayout";
 import { useTrailPosition } from "../hooks/useTrailPosition";
@@ -33,13 +34,11 @@ interface TrailMapScreenProps {
 
 export function TrailMapScreen({ bundle, initialTrailId }: TrailMapScreenProps): ReactElement {
   const styles = useStyles();
-  useOverlayStatusBar("dark");
   const model = getTrailModel(bundle);
   const preserveId = bundle.preserve.id;
 
-  const [lastSelection, setSelection] = useState(() =>
-    selectTrails(initialTrailId ? [initialTrailId] : []),
-  );
+  const [initialSelection] = useState(() => selectTrails(initialTrailId ? [initialTrailId] : []));
+  const [lastSelection, setSelection] = useState(initialSelection);
   const selection =
     lastSelection && isSelectionValid(lastSelection, bundle) ? lastSelection : undefined;
   const [isGuiding, setIsGuiding] = useState(false);
@@ -99,6 +98,11 @@ export function TrailMapScreen({ bundle, initialTrailId }: TrailMapScreenProps):
     setTarget({ kind: isGuiding ? "free" : "route" });
   }
 
+  // The trail that the screen opened on is not a step to undo.
+  useAndroidBack(selection ? selection !== initialSelection : isGuiding, () =>
+    selection ? setSelection(undefined) : toggleGuidance(),
+  );
+
   async function startWalk(): Promise<void> {
     if (!(await requestStartWalk(preserveId))) return;
     setIsGuiding(false);
@@ -135,6 +139,7 @@ export function TrailMapScreen({ bundle, initialTrailId }: TrailMapScreenProps):
 
   return (
     <View style={styles.screen}>
+      <OverlayStatusBar style="dark" />
       <TrailMapCanvas
         mapRef={mapRef}
         model={model}

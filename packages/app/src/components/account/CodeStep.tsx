@@ -10,7 +10,7 @@ import { StyleSheet } from "react-native";
 
 import { describeFailure } from "../../domain/accountText";
 import { requestSignInCode, signIn } from "../../services/account/accountCommands";
-import { fontFamilies, spacing, typography } from "../../theme";
+import { fontFamilies, REDUCED_MAX_FONT_SCALE, spacing, typography } from "../../theme";
 import { Banner, Button, Row, Screen, Text } from "../ui";
 import { ControlledTextField } from "./ControlledTextField";
 import { SignInIntro } from "./SignInIntro";
@@ -75,6 +75,7 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactElement 
         textContentType="oneTimeCode"
         autoFocus
         onChangeText={changeCode}
+        maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
         style={styles.code}
       />
       {resendStatus === "sent" && (

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { getInitials } from "../../domain/accountText";
+import { useIsTextLarge } from "../../hooks/useIsTextLarge";
 import { useIsSessionExpired } from "../../stores/accountStore";
 import { createThemedStyles, radii, spacing } from "../../theme";
 import { Card, Icon, IconButton, Text } from "../ui";
@@ -12,6 +13,7 @@ export function ProfileCard({ profile }: { profile: UserProfile }): ReactElement
   const styles = useStyles();
   const isSessionExpired = useIsSessionExpired();
   const [isEditing, setIsEditing] = useState(false);
+  const isTextLarge = useIsTextLarge();
   const { displayName, email } = profile;
 
   return (
@@ -29,7 +31,12 @@ export function ProfileCard({ profile }: { profile: UserProfile }): ReactElement
         <Text variant="name" color={displayName ? "text" : "textMuted"}>
           {displayName || "No name yet"}
         </Text>
-        <Text variant="note" color="textMuted" numberOfLines={1} ellipsizeMode="middle">
+        <Text
+          variant="note"
+          color="textMuted"
+          numberOfLines={isTextLarge ? undefined : 1}
+          ellipsizeMode="middle"
+        >
           {email}
         </Text>
       </View>

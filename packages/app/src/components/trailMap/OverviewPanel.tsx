@@ -4,6 +4,7 @@ import { memo, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { useIsNarrowWindow } from "../../hooks/useIsNarrowWindow";
+import { useIsTextLarge } from "../../hooks/useIsTextLarge";
 import { useIsRecording } from "../../stores/walkStore";
 import { sizes, spacing } from "../../theme";
 import { NoticeBanners } from "../notices/NoticeBanners";
@@ -32,6 +33,7 @@ export const OverviewPanel = memo(function OverviewPanel({
   const { preserve, trails } = model.bundle;
   const isRecording = useIsRecording(preserve.id);
   const isNarrow = useIsNarrowWindow();
+  const isTextLarge = useIsTextLarge();
   const legend = (
     <TrailLegend trails={trails} closedTrailIds={closedTrailIds} onSelectTrail={onSelectTrail} />
   );
@@ -39,8 +41,13 @@ export const OverviewPanel = memo(function OverviewPanel({
   return (
     <>
       <SheetSummary>
-        <Row style={styles.header}>
-          <Text role="heading" variant="name" numberOfLines={2} style={styles.name}>
+        <Row shouldWrap={isTextLarge} style={styles.header}>
+          <Text
+            role="heading"
+            variant="name"
+            numberOfLines={isTextLarge ? undefined : 2}
+            style={isTextLarge ? styles.fullWidth : styles.name}
+          >
             {preserve.name}
           </Text>
           {isRecording ? (
@@ -72,4 +79,5 @@ export const OverviewPanel = memo(function OverviewPanel({
 const styles = StyleSheet.create({
   header: { minHeight: sizes.touchTarget - spacing.xs, paddingBottom: spacing.sm },
   name: { flex: 1 },
+  fullWidth: { width: "100%" },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useIsTextLarge } from "../../hooks/useIsTextLarge";
 import { spacing } from "../../theme";
 import { IconButton, Row, Text } from "../ui";
 
@@ -14,6 +15,7 @@ interface PanelHeaderProps {
 
 /** The first row of the panel of a selected trail or place. */
 export function PanelHeader(props: PanelHeaderProps): ReactElement {
+  const isTextLarge = useIsTextLarge();
   return (
     <Row gap="md">
       {props.leading}
@@ -24,8 +26,9 @@ export function PanelHeader(props: PanelHeaderProps): ReactElement {
         <Text variant="caption" color="textMuted">
           {props.subtitle}
         </Text>
+        {isTextLarge && <Row>{props.trailing}</Row>}
       </View>
-      {props.trailing}
+      {!isTextLarge && props.trailing}
       <IconButton
         icon="close"
         accessibilityLabel="Back to legend"
