@@ -1,5 +1,5 @@
 import type { MailMessage } from "@sassafras/fake-services/smtpSink";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 
 import { getMailSinkUrl } from "../addresses";
 import { Section } from "./fields";
@@ -11,7 +11,11 @@ export function MailSection(): ReactElement {
   const mailSinkUrl = getMailSinkUrl();
   const messagesUrl = mailSinkUrl ? `${mailSinkUrl}/messages` : null;
   const messages = usePolledJson<MailMessage[]>(messagesUrl, POLL_INTERVAL_MS);
-  const message = messages?.find(({ signInCode }) => signInCode !== null);
+  // The sample signs in to book its seats, so the sink already has a code when the panel opens.
+  const [openedAtMs] = useState(Date.now);
+  const message = messages?.find(
+    ({ signInCode, receivedAt }) => signInCode !== null && Date.parse(receivedAt) >= openedAtMs,
+  );
 
   return (
     <Section title="Sign-in code">

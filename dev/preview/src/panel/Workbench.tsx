@@ -57,6 +57,7 @@ export function Workbench(): ReactElement {
           <h1>Sassafras</h1>
           <p>The phone app, with simulated sensors and sample data.</p>
         </header>
+        <MailSection />
         {phone && <WalkSection phone={phone} onOpenPath={openPath} />}
         {phone && <LocationSection phone={phone} />}
         <Section title="Phone">
@@ -78,7 +79,6 @@ export function Workbench(): ReactElement {
             <button onClick={() => void eraseData()}>Erase data</button>
           </div>
         </Section>
-        <MailSection />
       </aside>
     </main>
   );

@@ -12,7 +12,7 @@ export function BrowserDatePicker(props: DatePickerProps): ReactElement {
     <input
       type="date"
       className="date-picker"
-      style={{ color: colors.text, background: colors.surface, borderColor: colors.border }}
+      style={{ color: colors.text, background: colors.surface, borderColor: colors.borderStrong }}
       aria-label={accessibilityLabel}
       value={draft ?? value}
       max={maximumDate}

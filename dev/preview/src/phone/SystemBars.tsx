@@ -1,20 +1,28 @@
-import type { ReactElement } from "react";
+import type { CSSProperties, ReactElement } from "react";
+
+function createMaskStyle(width: number, height: number, shapes: string): CSSProperties {
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">${shapes}</svg>`;
+  return { width, height, maskImage: `url("data:image/svg+xml,${encodeURIComponent(svg)}")` };
+}
+
+const TIME_STYLE = createMaskStyle(
+  40,
+  16,
+  '<text x="2" y="13.5" style="font: 600 15px Helvetica, Arial, sans-serif">9:41</text>',
+);
+const BATTERY_STYLE = createMaskStyle(
+  26,
+  12,
+  '<rect width="23" height="12" rx="3.5"/><rect x="24" y="4" width="1.5" height="4" rx="0.7"/>',
+);
 
 /** The status bar and the home indicator, which show whether content stays clear of them. */
 export function SystemBars(): ReactElement {
   return (
     <>
-      <div className="status-bar" aria-hidden>
-        <svg width="40" height="16">
-          <text x="2" y="13.5">
-            9:41
-          </text>
-        </svg>
-        <svg width="26" height="12">
-          <rect x="0.5" y="0.5" width="22" height="11" rx="3" fill="none" stroke="white" />
-          <rect x="2" y="2" width="19" height="8" rx="1.8" />
-          <rect x="24" y="4" width="1.5" height="4" rx="0.7" />
-        </svg>
+      <div className="status-bar">
+        <div style={TIME_STYLE} />
+        <div style={BATTERY_STYLE} />
       </div>
       <div className="home-indicator" />
     </>

@@ -1,6 +1,11 @@
 import type { DeviceState, DeviceStore } from "@sassafras/stand-ins/deviceState";
 import { type ReactElement, useEffect, useState } from "react";
 
+const DATE_TIME_FORMAT = new Intl.DateTimeFormat("en-US", {
+  dateStyle: "medium",
+  timeStyle: "short",
+});
+
 interface SheetContent {
   title: string;
   lines: string[];
@@ -26,8 +31,8 @@ function getSheetContent(state: DeviceState, previous: DeviceState): SheetConten
 
   const entry = getAddedItem(state.calendarEntries, previous.calendarEntries);
   if (entry) {
-    const lines = [entry.title, entry.startsAt.toLocaleString(), entry.location];
-    return { title: "Calendar app", lines };
+    const time = DATE_TIME_FORMAT.formatRange(entry.startsAt, entry.endsAt);
+    return { title: "Calendar app", lines: [entry.title, time, entry.location] };
   }
 
   const url = getAddedItem(state.openedUrls, previous.openedUrls);

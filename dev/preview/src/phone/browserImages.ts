@@ -10,8 +10,9 @@ export async function loadImage(uri: string): Promise<HTMLImageElement> {
 
 async function toPickedImage(file: File): Promise<PickedImage> {
   const uri = URL.createObjectURL(file);
-  const { naturalWidth, naturalHeight } = await loadImage(uri);
-  return { uri, width: naturalWidth, height: naturalHeight, takenAt: null };
+  // As on a phone, a file that cannot be decoded fails later, when the app encodes it.
+  const image = await loadImage(uri).catch(() => null);
+  return { uri, width: image?.naturalWidth ?? 1, height: image?.naturalHeight ?? 1, takenAt: null };
 }
 
 /** Opens the browser's file dialog, for both the camera and the library. */

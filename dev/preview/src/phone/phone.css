@@ -24,13 +24,17 @@
   padding: var(--inset-top) 0 var(--inset-bottom) !important;
 }
 
-/* Both invert what lies under them. */
+/* Black over a light background and white over a dark one, with no gray over a photo. */
+.status-bar > div,
+.home-indicator {
+  backdrop-filter: blur(40px) grayscale(1) brightness(0.9) contrast(1000) invert(1);
+}
+
 .status-bar,
 .home-indicator {
   position: fixed;
   z-index: 100000;
   pointer-events: none;
-  mix-blend-mode: difference;
 }
 
 .status-bar {
@@ -39,10 +43,6 @@
   justify-content: space-between;
   inset: 0 calc(var(--inset-top) * 0.8) auto;
   height: var(--inset-top);
-  fill: #ffffff;
-  font:
-    15px Inter_600SemiBold,
-    system-ui;
 }
 
 .home-indicator {
@@ -51,7 +51,6 @@
   width: 134px;
   height: min(5px, var(--inset-bottom));
   border-radius: 3px;
-  background: #ffffff;
 }
 
 .date-picker {
@@ -76,8 +75,8 @@
   border-radius: 22px 22px 0 0;
   background: light-dark(#f2f2f7, #1c1c1e);
   font:
-    15px/1.4 system-ui,
-    sans-serif;
+    15px/1.4 Inter_400Regular,
+    system-ui;
   overflow-wrap: anywhere;
 }
 
@@ -87,7 +86,13 @@
 
 .system-sheet h2 {
   margin: 0;
-  font-size: 17px;
+  font:
+    17px/1.4 Inter_600SemiBold,
+    system-ui;
+}
+
+.system-sheet small {
+  color: light-dark(#5b6b82, #a1a1aa);
 }
 
 .system-sheet p {
@@ -109,6 +114,8 @@
   border: 0;
   border-radius: 12px;
   background: light-dark(#ffffff, #3a3a3c);
-  font: inherit;
-  font-weight: 600;
+  font:
+    15px Inter_600SemiBold,
+    system-ui;
+  cursor: pointer;
 }
