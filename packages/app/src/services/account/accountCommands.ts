@@ -21,16 +21,15 @@ async function replaceSession(session: ActiveSession | null): Promise<void> {
     token: session?.token ?? null,
     retiredTokens: token ? [...retiredTokens, token] : retiredTokens,
   }));
-  try {
-    // The profile goes first: the next launch retires any token that is stored without it.
-    await (session ? storedProfile.write(session.profile) : storedProfile.remove());
-    await updateRecords((records) =>
+  // Each write is attempted: either the profile or the credentials alone end the previous session.
+  const results = await Promise.allSettled([
+    session ? storedProfile.write(session.profile) : storedProfile.remove(),
+    writeCredentials(useAccountStore.getState()),
+    updateRecords((records) =>
       records.filter((record) => record.userId === session?.profile.id || isUnsent(record)),
-    );
-    await writeCredentials(useAccountStore.getState());
-  } catch {
-    showStorageFailure();
-  }
+    ),
+  ]);
+  if (results.some(({ status }) => status === "rejected")) showStorageFailure();
   void synchronizeAccount();
   void synchronizeRegistrations();
 }
@@ -57,6 +56,10 @@ export async function changeDisplayName(displayName: string): Promise<void> {
 export async function deleteCurrentAccount(): Promise<void> {
   const session = requireSession();
   await callWithSession(session, (options) => deleteAccount({ ...options, ...EXPECT_NO_CONTENT }));
-  await replaceSession(null);
-  await updateRecords((records) => records.filter(({ userId }) => userId !== session.profile.id));
+  const deletedId = session.profile.id;
+  // Another account may have signed in during the request.
+  if (useAccountStore.getState().profile?.id === deletedId) await replaceSession(null);
+  await updateRecords((records) => records.filter(({ userId }) => userId !== deletedId)).catch(
+    showStorageFailure,
+  );
 }
