@@ -1,4 +1,4 @@
-import { getPackManifest, type PackPart } from "@sassafras/shared/api";
+import { getPackManifest, type PackManifest, type PackPart } from "@sassafras/shared/api";
 import {
   getRequiredBytes,
   getTotalBytes,
@@ -11,7 +11,13 @@ import { getAdapters } from "../../adapters/registry";
 import { useFeedStore } from "../../stores/feedStore";
 import { useNetworkStore } from "../../stores/networkStore";
 import { usePackStore, type PackTransfer } from "../../stores/packStore";
-import { getPackRecord, saveOverview, savePackRecord, updatePackDownload } from "./packRecords";
+import {
+  getPackRecord,
+  saveOverview,
+  savePackRecord,
+  setPackRecord,
+  updatePackDownload,
+} from "./packRecords";
 import { downloadPart, findMissingParts } from "./partFiles";
 
 /** With one bar of signal a download hangs rather than fails. */
@@ -24,7 +30,7 @@ function getConnectionFailure(record: PackRecord): PackFailure | null {
   return connectionType === "cellular" && !record.download?.allowsCellular ? "wifi_lost" : null;
 }
 
-async function hasRoomFor(parts: readonly PackPart[]): Promise<boolean> {
+async function hasFreeSpace(parts: readonly PackPart[]): Promise<boolean> {
   const requiredBytes = getRequiredBytes(await findMissingParts(parts));
   return (await getAdapters().fileSystem.getAvailableBytes()) >= requiredBytes;
 }
@@ -60,33 +66,47 @@ async function downloadParts(parts: readonly PackPart[], transfer: PackTransfer)
   }
 }
 
+/** Switches record to the downloaded parts. A failed write leaves record as it was. */
+async function installPack(
+  record: PackRecord,
+  { contentVersion, parts }: PackManifest,
+  overview: PackPart | null,
+): Promise<PackFailure | null> {
+  const installed = { contentVersion, parts, downloadedAt: new Date().toISOString() };
+  const installedRecord = { ...record, installed, download: null };
+  try {
+    await Promise.all([overview && saveOverview(overview), savePackRecord(installedRecord)]);
+    return null;
+  } catch {
+    if (getPackRecord(record.preserveId) === installedRecord) setPackRecord(record);
+    return "storage";
+  }
+}
+
 /** Returns why the download failed, or null when the pack is installed or was cancelled. */
 async function runDownload(transfer: PackTransfer): Promise<PackFailure | null> {
   const { preserveId, abortController } = transfer;
   const { signal } = abortController;
   const { data: manifest } = await getPackManifest({ path: { id: preserveId }, signal });
-  const overview = useFeedStore.getState().index?.data.overview;
+  const overview = useFeedStore.getState().index?.data.overview ?? null;
   const parts = getUniqueParts(overview ? [...manifest.parts, overview] : manifest.parts);
-  if (!(await hasRoomFor(parts))) return "storage";
+  if (!(await hasFreeSpace(parts))) return "storage";
 
-  await updatePackDownload(preserveId, { parts });
+  try {
+    await updatePackDownload(preserveId, { parts });
+  } catch {
+    return "storage";
+  }
   try {
     await downloadParts(await findMissingParts(parts), transfer);
   } catch (error) {
-    if (!(await hasRoomFor(parts))) return "storage";
+    if (!(await hasFreeSpace(parts))) return "storage";
     throw error;
   }
 
   const record = getPackRecord(preserveId);
   if (record?.download?.state !== "downloading") return null;
-  const installed = {
-    contentVersion: manifest.contentVersion,
-    parts: manifest.parts,
-    downloadedAt: new Date().toISOString(),
-  };
-  await savePackRecord({ ...record, installed, download: null });
-  if (overview && getPackRecord(preserveId)) await saveOverview(overview);
-  return null;
+  return installPack(record, manifest, overview);
 }
 
 /** Downloads and installs the pack of a queued record, or marks it failed. */

@@ -15,13 +15,18 @@ export function getPackRecord(preserveId: string): PackRecord | undefined {
   return selectPackRecord(usePackStore.getState(), preserveId);
 }
 
-/** Updates the store at once, then storage. */
-export function savePackRecord(record: PackRecord): Promise<void> {
+/** Updates the store only. */
+export function setPackRecord(record: PackRecord): void {
   usePackStore.setState(({ records }) => ({
     records: getPackRecord(record.preserveId)
       ? records.map((other) => (other.preserveId === record.preserveId ? record : other))
       : [...records, record],
   }));
+}
+
+/** Updates the store at once, then storage. */
+export function savePackRecord(record: PackRecord): Promise<void> {
+  setPackRecord(record);
   return storedPacks.write(record.preserveId, record);
 }
 
@@ -45,7 +50,8 @@ export async function removePackRecord(preserveId: string): Promise<void> {
   if (isLastPack) await storedOverview.remove();
 }
 
-export async function saveOverview(overview: PackPart): Promise<void> {
-  await storedOverview.write(overview);
+/** Updates the store at once, so that a deletion during the write removes the overview too. */
+export function saveOverview(overview: PackPart): Promise<void> {
   usePackStore.setState({ overview });
+  return storedOverview.write(overview);
 }
