@@ -25,6 +25,19 @@ export async function readTrack(walkId: string): Promise<TrackPoint[]> {
   return decodeTrackFile(await getAdapters().fileSystem.readText(getTrackPath(walkId)));
 }
 
+/**
+ * Reads the track of an interrupted walk. A missing or empty file gets its header, without which
+ * the points that are appended next would be unreadable.
+ */
+export async function resumeTrack(walkId: string): Promise<TrackPoint[]> {
+  const { fileSystem } = getAdapters();
+  const path = getTrackPath(walkId);
+  const text = (await fileSystem.exists(path)) ? await fileSystem.readText(path) : "";
+  if (text !== "") return decodeTrackFile(text);
+  await createTrackFile(walkId);
+  return [];
+}
+
 export function removeTrackFile(walkId: string): Promise<void> {
   return getAdapters().fileSystem.remove(getTrackPath(walkId));
 }

@@ -47,7 +47,13 @@ export async function deleteVisit(visit: Visit): Promise<void> {
   await visitRecords.remove(visit.id);
   useVisitStore.setState(({ visits }) => ({ visits: visits.filter(({ id }) => id !== visit.id) }));
   // A walk that cannot be deleted is listed as unlogged, where the user can discard it.
-  await Promise.allSettled([discardDraft(visit.id), visit.walk && deleteWalk(visit.walk.id)]);
+  await Promise.allSettled([discardDraft(visit.id), visit.walk && deleteUnusedWalk(visit.walk.id)]);
+}
+
+/** Two visits share a walk when it is logged both from a recovered draft and from the list. */
+async function deleteUnusedWalk(walkId: string): Promise<void> {
+  const isUsed = useVisitStore.getState().visits.some(({ walk }) => walk?.id === walkId);
+  if (!isUsed) await deleteWalk(walkId);
 }
 
 /** Stores an open form in case the app stops. Never rejects: saveVisit reports a full disk. */

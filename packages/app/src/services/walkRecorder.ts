@@ -15,7 +15,7 @@ import { z } from "zod";
 import { type ActiveWalk, useWalkStore } from "../stores/walkStore";
 import { showToast } from "./prompts";
 import { defineCollection, defineRecord } from "./storage";
-import { appendTrackPoints, createTrackFile, readTrack, removeTrackFile } from "./trackFiles";
+import { appendTrackPoints, createTrackFile, removeTrackFile, resumeTrack } from "./trackFiles";
 
 /** Finishing replaces the started record in one write, so a walk is always in exactly one state. */
 const walkRecords = defineCollection<Walk | StartedWalk>(
@@ -49,15 +49,23 @@ export async function loadWalks(): Promise<void> {
 
   const startedWalk = records.find((walk) => !isFinished(walk));
   // Without its file the walk still has a start time, and can be finished or discarded.
-  if (startedWalk) activateWalk(startedWalk, await readTrack(startedWalk.id).catch(() => []));
+  if (startedWalk) activateWalk(startedWalk, await resumeTrack(startedWalk.id).catch(() => []));
 }
 
-/** Rejects when the walk cannot be stored. No other walk may be active. */
+/** Rejects when the walk cannot be stored. Does nothing while another is active or starting. */
 export async function startWalk(preserveId: string): Promise<void> {
+  const { activeWalk, isStarting } = useWalkStore.getState();
+  if (activeWalk || isStarting) return;
+
   const walk = { id: randomUUID(), preserveId, startedAt: new Date().toISOString() };
-  await createTrackFile(walk.id);
-  await walkRecords.write(walk.id, walk);
-  activateWalk(walk, []);
+  useWalkStore.setState({ isStarting: true });
+  try {
+    await createTrackFile(walk.id);
+    await walkRecords.write(walk.id, walk);
+    activateWalk(walk, []);
+  } finally {
+    useWalkStore.setState({ isStarting: false });
+  }
 }
 
 /** A failed write leaves its points unsaved, and the next call includes them. */

@@ -12,6 +12,8 @@ interface WalkState {
   /** Newest first. */
   finishedWalks: Walk[];
   activeWalk: ActiveWalk | undefined;
+  /** True while a new walk is being stored, before it becomes activeWalk. */
+  isStarting: boolean;
   /** How many points of activeWalk are in its track file. */
   savedPointCount: number;
   hasSaveError: boolean;
@@ -21,6 +23,7 @@ interface WalkState {
 export const useWalkStore = create<WalkState>(() => ({
   finishedWalks: [],
   activeWalk: undefined,
+  isStarting: false,
   savedPointCount: 0,
   hasSaveError: false,
   shouldKeepScreenOn: true,

@@ -3,7 +3,7 @@ import { type Fix, MAX_FIX_AGE_MS } from "./fixFilter";
 
 const MAX_EVIDENCE_ACCURACY_METERS = 35;
 const OFF_TRAIL_METERS = 40;
-const ON_TRAIL_METERS = 25;
+export const ON_TRAIL_METERS = 25;
 const MIN_AGREEING_FIXES = 4;
 const MIN_AGREEMENT_MS = 6000;
 const PARKING_RADIUS_METERS = 75;

@@ -2,7 +2,7 @@ import type { ElevationSample, Position, Trail } from "../api";
 import { findTrailIdsNear, type TrailNetwork } from "./network";
 import { toPosition } from "./position";
 
-const ON_TRAIL_METERS = 30;
+const MAX_TRAIL_DISTANCE_METERS = 30;
 
 export type ProfilePoint = Pick<ElevationSample, "distanceMeters" | "elevationMeters">;
 
@@ -14,7 +14,8 @@ export function findProfilePoint(
 ): ProfilePoint | undefined {
   const profile = trail.elevation?.profile ?? [];
   if (profile.length < 2) return undefined;
-  if (!findTrailIdsNear(network, position, ON_TRAIL_METERS).includes(trail.id)) return undefined;
+  if (!findTrailIdsNear(network, position, MAX_TRAIL_DISTANCE_METERS).includes(trail.id))
+    return undefined;
 
   const { index, t } = network.ruler.pointOnLine(profile.map(toPosition), position);
   const [from, to] = profile.slice(index, index + 2);

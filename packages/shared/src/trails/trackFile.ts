@@ -12,13 +12,16 @@ export function encodeTrackPoint({ lat, lng, timestamp, startsSection }: TrackPo
   return `\n${lat.toFixed(6)},${lng.toFixed(6)},${Math.round(timestamp)},${Number(startsSection)};`;
 }
 
-/** Skips incomplete records. Throws when text is not a track file of this version. */
+/**
+ * Skips incomplete records, and those that the retry of a partial write repeated. Throws when text
+ * is not a track file of this version.
+ */
 export function decodeTrackFile(text: string): TrackPoint[] {
   const [header, ...records] = text.split("\n");
   if (header !== TRACK_FILE_HEADER) {
     throw new Error(`Track file header is "${header}", expected "${TRACK_FILE_HEADER}"`);
   }
-  return records.flatMap((record) => {
+  return [...new Set(records)].flatMap((record) => {
     const fields = RECORD_PATTERN.exec(record);
     if (!fields) return [];
     return {
