@@ -188,3 +188,15 @@ test("editing keeps the names of a preserve and a trail that the feed has droppe
     note: "Edited",
   });
 });
+
+test("a recovered form does not list photos that were added and removed again", async () => {
+  const phone = await createVisitPhone({ pickerImages: createImages(1) });
+  await openApp(phone, NEW_VISIT_URL);
+  await pressButton("Add photos");
+  await pressButton("Remove photo 1");
+  screen.unmount();
+
+  await phone.launch();
+
+  expect(useVisitStore.getState().recoveredDrafts).toMatchObject([{ fields: { photos: [] } }]);
+});

@@ -68,8 +68,11 @@ export function useVisitForm({
     onImport: (photo) => setPhotos([...form.getValues("photos"), photo]),
   });
 
+  // An undone change is stored too, or the draft would keep a photo whose files are deleted.
+  const hasDraftRef = useRef(false);
   useEffect(() => {
-    if (hasChanges && !isClosedRef.current) void saveDraft({ visitId, fields });
+    if (hasChanges) hasDraftRef.current = true;
+    if (hasDraftRef.current && !isClosedRef.current) void saveDraft({ visitId, fields });
   }, [visitId, fields, hasChanges]);
 
   useLeaveGuard({
