@@ -4,8 +4,7 @@ import { useEffect, useEffectEvent, useRef, useState } from "react";
 
 import { getAdapters } from "../adapters/registry";
 import type { ImagePickerResult, PickedImage } from "../adapters/types";
-import { openSettings } from "../services/links";
-import { confirm } from "../services/prompts";
+import { offerSettings } from "../services/links";
 import { deletePhoto, importPhoto } from "../services/visitPhotos";
 
 export type PhotoSource = "camera" | "library";
@@ -72,7 +71,7 @@ export function usePhotoImport(options: PhotoImportOptions): PhotoImport {
       await onBeforePick();
       const result = await openPicker(source, remainingCount);
       if (result.status === "picked") await importImages(result.images);
-      if (result.status === "denied") await offerSettings(source);
+      if (result.status === "denied") await offerSettings(PERMISSION_PROMPTS[source]);
     } catch {
       setError(`The ${source === "camera" ? "camera" : "photo library"} could not be opened.`);
     }
@@ -101,13 +100,4 @@ function openPicker(source: PhotoSource, selectionLimit: number): Promise<ImageP
   return source === "camera"
     ? imagePicker.takePhoto()
     : imagePicker.pickFromLibrary(selectionLimit);
-}
-
-async function offerSettings(source: PhotoSource): Promise<void> {
-  const prompt = {
-    ...PERMISSION_PROMPTS[source],
-    confirmLabel: "Open Settings",
-    cancelLabel: "Not now",
-  };
-  if (await confirm(prompt)) openSettings();
 }

@@ -1,5 +1,5 @@
 import { getAdapters } from "../adapters/registry";
-import { showToast } from "./prompts";
+import { confirm, showToast } from "./prompts";
 
 /** Opens url in another app, or says that none can. */
 export function openLink(url: string): void {
@@ -13,4 +13,10 @@ export function openSettings(): void {
   getAdapters()
     .linking.openSettings()
     .catch(() => showToast("Settings could not be opened."));
+}
+
+/** Explains a denied permission, and opens the settings when the user agrees. */
+export async function offerSettings(prompt: { title: string; message: string }): Promise<void> {
+  const labels = { confirmLabel: "Open Settings", cancelLabel: "Not now" };
+  if (await confirm({ ...prompt, ...labels })) openSettings();
 }

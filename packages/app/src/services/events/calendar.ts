@@ -1,18 +1,13 @@
 import type { Event, Preserve } from "@sassafras/shared/api";
 
 import { getAdapters } from "../../adapters/registry";
-import { openSettings } from "../links";
-import { confirm, showToast } from "../prompts";
+import { offerSettings } from "../links";
+import { showToast } from "../prompts";
 
-async function offerSettings(): Promise<void> {
-  const shouldOpenSettings = await confirm({
-    title: "Allow calendar access",
-    message: "To add events to your calendar, allow Sassafras to use it in Settings.",
-    confirmLabel: "Open Settings",
-    cancelLabel: "Not now",
-  });
-  if (shouldOpenSettings) openSettings();
-}
+const PERMISSION_PROMPT = {
+  title: "Allow calendar access",
+  message: "To add events to your calendar, allow Sassafras to use it in Settings.",
+};
 
 /** Opens the system's form for a calendar entry. Never rejects. */
 export async function addToCalendar(event: Event, preserve: Preserve | undefined): Promise<void> {
@@ -25,7 +20,7 @@ export async function addToCalendar(event: Event, preserve: Preserve | undefined
       notes: event.description,
     });
     if (result === "saved") showToast("Added to your calendar");
-    if (result === "denied") await offerSettings();
+    if (result === "denied") await offerSettings(PERMISSION_PROMPT);
   } catch {
     showToast("No calendar app could be opened.");
   }
