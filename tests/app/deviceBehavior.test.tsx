@@ -18,9 +18,10 @@ import {
 import { SafeAreaInsetsContext } from "react-native-safe-area-context";
 
 import { createBundle } from "./support/bundles";
+import { pressLabel } from "./support/interactions";
 import { openApp } from "./support/openApp";
 import { createPhone } from "./support/phone";
-import { openTrailMap, pressLabel } from "./support/trailMap";
+import { openTrailMap } from "./support/trailMap";
 
 const isIos = Platform.OS === "ios";
 const question = { title: "Sure?", message: "It is final.", confirmLabel: "Yes" };

@@ -2,10 +2,11 @@ import { useLocationStore } from "@sassafras/app/src/stores/locationStore";
 import { createRouteFailure, handleRouteRequest } from "@sassafras/fake-services/routerFake";
 import type { Preserve } from "@sassafras/shared/api";
 import type { DeviceSettings } from "@sassafras/stand-ins/deviceState";
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import type { RequestListener } from "node:http";
 
 import { createBundle } from "./support/bundles";
+import { pressButton } from "./support/interactions";
 import { openApp } from "./support/openApp";
 import { createPhone, setSystemTime, type Phone } from "./support/phone";
 import { dropConnection, hangRequest, serveCaptivePortal } from "./support/testServer";
@@ -44,10 +45,6 @@ function getRouteRequests({ server }: Phone) {
   return server.requests
     .map(({ path }) => decodeURIComponent(path))
     .filter((path) => path.startsWith("/route"));
-}
-
-async function pressButton(name: string | RegExp) {
-  await act(async () => fireEvent.press(screen.getByRole("button", { name })));
 }
 
 async function changeDevice(phone: Phone, settings: Partial<DeviceSettings>) {

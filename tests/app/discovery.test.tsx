@@ -1,8 +1,10 @@
 import { synchronizeFeed } from "@sassafras/app/src/services/feed/feedSynchronization";
 import type { DeviceSettings } from "@sassafras/stand-ins/deviceState";
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
+import { Image } from "expo-image";
 
 import { createBundle } from "./support/bundles";
+import { pressButton } from "./support/interactions";
 import { openApp } from "./support/openApp";
 import { createPhone, setSystemTime } from "./support/phone";
 import { dropConnection } from "./support/testServer";
@@ -17,11 +19,6 @@ async function openAt(url: string, settings: Partial<DeviceSettings> = {}) {
   const phone = await createPhone({ bundles }, settings);
   await openApp(phone, url);
   return phone;
-}
-
-async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole("button", { name });
-  await act(async () => fireEvent.press(button));
 }
 
 async function searchZip(text: string) {
@@ -53,6 +50,18 @@ describe("Map home", () => {
     await pressButton("Near me");
 
     expect(await screen.findByText("Nearest preserves")).toBeOnTheScreen();
+  });
+
+  test("Near me keeps the user clear of the list that covers the map", async () => {
+    const position = { lat: 40.2, lng: -75.9 };
+    const phone = await openAt("/", { position });
+    await pressButton("Near me");
+
+    const layout = { x: 0, y: 422, width: 390, height: 422 };
+    fireEvent(screen.getByText("Near you"), "layout", { nativeEvent: { layout } });
+
+    const { north, south } = phone.controls.getMap().viewport.bounds;
+    expect(position.lat).toBeGreaterThan((north + south) / 2);
   });
 
   test("Near me says when the location is approximate", async () => {
@@ -142,6 +151,44 @@ describe("Preserve detail", () => {
     expect(screen.queryByText(/^(Highlights|Notable plants|Wildlife|Upcoming events)$/)).toBeNull();
   });
 
+  test("shows the summary, hours, acreage, activities, highlights and parking", async () => {
+    const bundle = createBundle("Oak Hill", { highlights: ["A stone springhouse"] });
+
+    await openApp(await createPhone({ bundles: [bundle] }), "/preserves/oak-hill");
+
+    const { summary, hours, highlights } = bundle.preserve;
+    for (const text of [summary, hours, "385", "Hiking", ...highlights, "Parking"]) {
+      expect(screen.getByText(text)).toBeOnTheScreen();
+    }
+  });
+
+  test("a photo stays when the connection is lost, and a failed one loads on reconnect", async () => {
+    const photo = { url: "/files/a.jpg", thumbnailUrl: "/files/b.jpg", alt: "A creek", credit: "" };
+    const phone = await createPhone({ bundles: [createBundle("Oak Hill", { photos: [photo] })] });
+    await openApp(phone, "/preserves/oak-hill");
+    const image = screen.UNSAFE_getByType(Image);
+
+    act(() => phone.controls.setState({ connectionType: "none" }));
+    expect(screen.UNSAFE_getByType(Image) === image).toBe(true);
+    fireEvent(image, "error");
+    expect(screen.UNSAFE_queryByType(Image)).toBeNull();
+    await act(async () => phone.controls.setState({ connectionType: "wifi" }));
+
+    expect(screen.UNSAFE_queryByType(Image)).not.toBeNull();
+  });
+
+  test("before opening, the opening time is given once", async () => {
+    setSystemTime("2027-04-20T11:00:00Z");
+    const bundle = createBundle("Oak Hill", {
+      openingHours: [{ days: ["tue"], opensAt: "08:00", closesAt: "18:00" }],
+    });
+
+    await openApp(await createPhone({ bundles: [bundle] }), "/preserves/oak-hill");
+
+    expect(screen.getByText("Closed")).toBeOnTheScreen();
+    expect(screen.getByText(/^Opens/)).toHaveTextContent(/^Opens at 8:00 AM/);
+  });
+
   test("a species in season is marked", async () => {
     setSystemTime("2027-04-20T12:00:00Z");
 
@@ -202,6 +249,26 @@ test("Species detail spells out the rank and lists the other preserves", async (
 
   expect(screen.getByText("S2: imperiled in Pennsylvania")).toBeOnTheScreen();
   expect(within(screen.getByTestId("preserve-row")).getByText("Ash Creek")).toBeOnTheScreen();
+});
+
+test("Species detail shows both names, the type, the season and the note", async () => {
+  const bundle = createBundle("Oak Hill", {}, [{ note: "Along the creek." }]);
+
+  await openApp(
+    await createPhone({ bundles: [bundle] }),
+    "/preserves/oak-hill/species/oak-hill-species-0",
+  );
+
+  for (const text of [
+    "Virginia bluebells",
+    "Mertensia virginica",
+    "Plant",
+    "Spring",
+    "Along the creek.",
+  ]) {
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  }
+  expect(screen.queryByText("Conservation rank")).toBeNull();
 });
 
 test("Favorites starts empty", async () => {

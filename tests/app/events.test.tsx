@@ -10,6 +10,7 @@ import {
   synchronizeAll,
   type EventPhone,
 } from "./support/events";
+import { pressButton } from "./support/interactions";
 import { openApp } from "./support/openApp";
 import { dropConnection, hangRequest } from "./support/testServer";
 
@@ -18,11 +19,6 @@ const FORM_PATH = "/events/bird-walk/sign-up";
 async function openScreen(phone: EventPhone, path: string) {
   await openApp(phone, path);
   await act(synchronizeAll);
-}
-
-async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole("button", { name });
-  await act(async () => fireEvent.press(button));
 }
 
 async function typeText(label: string, text: string) {
@@ -208,4 +204,15 @@ test("the Account tab changes the display name", async () => {
 
   expect(await screen.findByText("Test Visitor")).toBeTruthy();
   expect(phone.api.accounts.profilesByEmail.get(EMAIL)?.displayName).toBe("Test Visitor");
+});
+
+test("the Account tab shows the email, and signs out after confirmation", async () => {
+  await openScreen(await createSignedInPhone(), "/account");
+  expect(screen.getByText(EMAIL)).toBeTruthy();
+
+  await pressButton("Sign out");
+  await pressButton("Yes, sign out");
+
+  expect(await screen.findByRole("button", { name: "Sign in" })).toBeTruthy();
+  await act(synchronizeAll);
 });

@@ -1,8 +1,10 @@
 import { createFix, createNotice, type Offset } from "@sassafras/shared/trails/testing/testBundle";
 import { act, screen } from "@testing-library/react-native";
 
+import { pressLabel } from "./support/interactions";
 import type { Phone } from "./support/phone";
-import { openTrailMap, pressLabel, reportFixes, restartApp } from "./support/trailMap";
+import { openTrailMap, reportFixes, restartApp } from "./support/trailMap";
+import { FakeWebSocket } from "./support/webSocket";
 
 const getMapProps = (phone: Phone) => phone.controls.getMap().props;
 const getTrailLines = (phone: Phone, trailId: string) =>
@@ -28,6 +30,25 @@ describe("trails", () => {
     expect(getTrailLines(phone, "creek").map((line) => line.color)).toEqual(["#2563eb", "#2563eb"]);
     expect(screen.getByLabelText("Ridge Trail, Closed")).toBeOnTheScreen();
     expect(screen.getByText(/^Last checked 10:00 AM/)).toBeOnTheScreen();
+  });
+
+  test("a closure that arrives live closes the trail on the open map", async () => {
+    const phone = await openTrailMap();
+    expect(screen.queryByLabelText("Ridge Trail, Closed")).toBeNull();
+    phone.server.setJson("/feed/notices.json", { notices: [createNotice()] });
+
+    act(() => FakeWebSocket.instances.at(-1)!.receive({ type: "release" }));
+
+    expect(await screen.findByLabelText("Ridge Trail, Closed")).toBeOnTheScreen();
+    expect(getTrailLines(phone, "ridge")[0]).toHaveProperty("dashPattern");
+  });
+
+  test("a selected trail shows its name, length, difficulty and surface", async () => {
+    await openTrailMap({ query: "?trailId=creek" });
+
+    for (const text of ["Creek Trail", "0.5 mi", "Easy", "Blue blazes · Dirt"]) {
+      expect(screen.getAllByText(text)[0]).toBeOnTheScreen();
+    }
   });
 
   test("a link to a trail that no longer exists opens the legend", async () => {

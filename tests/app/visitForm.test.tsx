@@ -1,13 +1,13 @@
 import { findVisit, useVisitStore } from "@sassafras/app/src/stores/visitStore";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
+import { pressButton } from "./support/interactions";
 import { openApp } from "./support/openApp";
 import {
   createImages,
   createVisitPhone,
   listPhotoFiles,
   oakHill,
-  pressButton,
   storeVisit,
 } from "./support/visits";
 

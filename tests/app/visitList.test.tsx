@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Image } from "expo-image";
 
+import { pressButton } from "./support/interactions";
 import { openApp } from "./support/openApp";
-import { createVisitPhone, oakHill, pressButton, storeVisit } from "./support/visits";
+import { createVisitPhone, oakHill, storeVisit } from "./support/visits";
 
 test("the list heads with visits, preserves seen and miles walked", async () => {
   const phone = await createVisitPhone();

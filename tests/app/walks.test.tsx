@@ -2,14 +2,9 @@ import { readTrack } from "@sassafras/app/src/services/trackFiles";
 import { useWalkStore } from "@sassafras/app/src/stores/walkStore";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
+import { pressLabel } from "./support/interactions";
 import type { Phone } from "./support/phone";
-import {
-  advanceClock,
-  openTrailMap,
-  pressLabel,
-  reportFixes,
-  restartApp,
-} from "./support/trailMap";
+import { advanceClock, openTrailMap, reportFixes, restartApp } from "./support/trailMap";
 
 /** Starts a walk, and follows Creek Trail north for 120 m. */
 async function startWalking(): Promise<Phone> {

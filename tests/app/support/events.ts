@@ -11,7 +11,6 @@ import type { RequestListener } from "node:http";
 
 import { createBundle } from "./bundles";
 import { createPhone } from "./phone";
-import "./webSocket";
 
 export const EMAIL = "visitor@example.org";
 

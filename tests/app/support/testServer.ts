@@ -12,8 +12,6 @@ export interface Release {
   tileText?: string;
 }
 
-export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
-
 const EXTENSIONS = { bundle: "json", photo: "jpg", tiles: "zip" };
 const DEFAULT_ORGANIZATION = { name: "Test Land Trust", mission: "We protect land for tests." };
 

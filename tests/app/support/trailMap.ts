@@ -7,12 +7,12 @@ import {
   START_TIME,
 } from "@sassafras/shared/trails/testing/testBundle";
 import type { DeviceSettings } from "@sassafras/stand-ins/deviceState";
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { openApp } from "./openApp";
 import { createPhone, type Phone, setSystemTime } from "./phone";
 
-export const TRAIL_MAP_URL = `/preserves/${PRESERVE_ID}/trail-map`;
+const TRAIL_MAP_URL = `/preserves/${PRESERVE_ID}/trail-map`;
 
 interface TrailMapOptions {
   notices?: Notice[];
@@ -47,9 +47,4 @@ export async function reportFixes(phone: Phone, ...offsets: Offset[]): Promise<v
       phone.controls.emitFix({ ...createFix(...offset), timestamp: Date.now() }),
     );
   }
-}
-
-/** Queries by label, which is much faster than a query by role on a screen of this size. */
-export async function pressLabel(label: string | RegExp): Promise<void> {
-  await act(async () => fireEvent.press(screen.getByLabelText(label)));
 }

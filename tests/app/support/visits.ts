@@ -3,7 +3,6 @@ import { importPhoto } from "@sassafras/app/src/services/visitPhotos";
 import { saveVisit } from "@sassafras/app/src/services/visits";
 import type { DeviceSettings } from "@sassafras/stand-ins/deviceState";
 import type { VisitFields } from "@sassafras/shared/visits/visit";
-import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { createBundle } from "./bundles";
 import { createPhone, type Phone } from "./phone";
@@ -46,10 +45,4 @@ export async function storeVisit(
 
 export function listPhotoFiles(phone: Phone) {
   return phone.controls.listFiles().filter((path) => path.startsWith("visits/"));
-}
-
-/** Presses a button and waits for the work that it starts on the in-memory stand-ins. */
-export async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole("button", { name });
-  await act(async () => void fireEvent.press(button));
 }

@@ -4,10 +4,10 @@ import {
   createEmail,
   getVisibleText,
   increasePartySize,
-  pressButton,
   signIn,
 } from "../support/events";
 import { expect, test } from "../support/fixtures";
+import { pressButton } from "../support/interactions";
 
 test("check 8: a party of 4 is refused for 3 seats, and a party of 2 is confirmed", async ({
   app,

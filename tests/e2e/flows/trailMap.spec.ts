@@ -1,15 +1,15 @@
 import type { LatLng } from "@sassafras/map";
 import type { Position } from "@sassafras/shared/api";
 
+import { fetchBundle } from "../support/content";
 import { expect, test } from "../support/fixtures";
+import { pressButton } from "../support/interactions";
 import {
   expandSheet,
-  fetchBundle,
   getPointAlong,
   getTimeToday,
   getTrailLine,
   HERON_RUN_MAP,
-  pressButton,
   ruler,
   waitForOffTrailWarning,
   walkAlong,

@@ -1,5 +1,6 @@
+import { fetchBundle } from "../support/content";
 import { expect, test } from "../support/fixtures";
-import { addPhotos, fetchBundle, saveVisit, selectPreserve } from "../support/visitSteps";
+import { addPhotos, saveVisit, selectPreserve } from "../support/visitSteps";
 
 const EMPTY_TEXT = "No visits yet — log your first walk.";
 

@@ -1,7 +1,7 @@
 import type { WeatherSnapshot } from "@sassafras/shared/api";
 
+import { fetchBundle } from "../support/content";
 import { expect, test } from "../support/fixtures";
-import { fetchBundle } from "../support/visitSteps";
 
 const HOUR_MS = 60 * 60 * 1000;
 

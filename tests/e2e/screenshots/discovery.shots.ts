@@ -2,12 +2,10 @@ import type { Page } from "@playwright/test";
 
 import { withPublishedEdit } from "../support/content";
 import { expect, test } from "../support/fixtures";
+import { pressButton } from "../support/interactions";
+import { failStorageReads } from "../support/storageFaults";
 
 const WEST_CHESTER = { lat: 39.96, lng: -75.6 };
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole("button", { name, exact: true }).click();
-}
 
 function scrollToHeading(page: Page, name: string) {
   return page
@@ -83,7 +81,7 @@ test("Preserve detail", async ({ app, capture, page }) => {
   await capture("not-found");
 });
 
-test("a long name, offline and without photos", async ({ app, backend, capture, page }) => {
+test("a long name, and photos that cannot load", async ({ app, backend, capture, page }) => {
   const name = "The Upper Perkiomen Valley Headwaters and Grassland Bird Conservation Area";
   const rename = (text: string) => text.replace(/^name: .*/m, `name: ${name}`);
   await withPublishedEdit(backend, "preserves/teal-landing/preserve.yaml", rename, async () => {
@@ -94,6 +92,28 @@ test("a long name, offline and without photos", async ({ app, backend, capture, 
     await page.getByText(name).click();
     await capture("preserve-long-name-offline");
   });
+});
+
+test("a preserve without photos", async ({ app, capture, page }) => {
+  await page.route("**/feed/preserves/teal-landing.json", async (route) => {
+    const response = await route.fetch();
+    const bundle = await response.json();
+    Object.assign(bundle.preserve, { photos: [], photoUrls: [] });
+    await route.fulfill({ response, json: bundle });
+  });
+  await app.open("/preserves/teal-landing");
+  await expect(page.getByRole("heading", { name: "Teal Landing Preserve" })).toBeVisible();
+  await capture("preserve-without-photos");
+});
+
+test("recovery", async ({ app, capture, page }) => {
+  const restoreStorage = await failStorageReads(page, "sassafras.");
+  await app.open();
+  await expect(page.getByText("Something went wrong.")).toBeVisible();
+  await capture("recovery");
+  await restoreStorage();
+  await pressButton(page, "Try again");
+  await expect(page.getByRole("button", { name: "Near me" })).toBeVisible();
 });
 
 test("offline packs", async ({ app, backend, capture, page }) => {

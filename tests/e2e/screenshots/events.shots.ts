@@ -4,11 +4,11 @@ import {
   createEmail,
   getVisibleText,
   increasePartySize,
-  pressButton,
   requestCode,
   signIn,
 } from "../support/events";
 import { expect, test } from "../support/fixtures";
+import { pressButton } from "../support/interactions";
 
 test("browsing", async ({ app, capture, page }) => {
   await app.open("/events");

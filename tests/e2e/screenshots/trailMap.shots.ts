@@ -3,15 +3,15 @@ import path from "node:path";
 
 import { getTimes } from "suncalc";
 
+import { fetchBundle } from "../support/content";
 import { expect, test } from "../support/fixtures";
+import { pressButton } from "../support/interactions";
 import {
   expandSheet,
-  fetchBundle,
   getPointAlong,
   getTimeToday,
   getTrailLine,
   HERON_RUN_MAP,
-  pressButton,
   ruler,
   waitForOffTrailWarning,
   walkAlong,

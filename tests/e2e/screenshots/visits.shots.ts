@@ -1,28 +1,24 @@
+import { fetchBundle } from "../support/content";
 import { expect, test } from "../support/fixtures";
-import {
-  addPhotos,
-  fetchBundle,
-  saveVisit,
-  selectPreserve,
-  storeVisits,
-} from "../support/visitSteps";
+import { pressButton } from "../support/interactions";
+import { failStorageReads } from "../support/storageFaults";
+import { addPhotos, saveVisit, selectPreserve, storeVisits } from "../support/visitSteps";
 
 test("visits", async ({ app, backend, capture, device, page }) => {
   const bundle = await fetchBundle(backend.apiUrl);
   const otherBundle = await fetchBundle(backend.apiUrl, "hawkwatch-ridge");
-  const clickButton = (name: string) => page.getByRole("button", { name, exact: true }).click();
   await app.open("/visits");
   await expect(page.getByText("No visits yet")).toBeVisible();
   await capture("empty");
 
-  await clickButton("Log visit");
+  await pressButton(page, "Log visit");
   await device.setState({ hasCameraPermission: false });
-  await clickButton("Take photo");
+  await pressButton(page, "Take photo");
   await capture("camera-denied");
-  await clickButton("Not now");
-  await clickButton("Save visit");
+  await pressButton(page, "Not now");
+  await pressButton(page, "Save visit");
   await capture("form-invalid");
-  await clickButton("Preserve, none selected");
+  await pressButton(page, "Preserve, none selected");
   await capture("preserve-choice");
   await page.getByRole("dialog").getByRole("button", { name: bundle.preserve.name }).click();
   await page.getByRole("checkbox").first().click();
@@ -34,19 +30,19 @@ test("visits", async ({ app, backend, capture, device, page }) => {
     .fill("Bluebells along the whole creek. Heard the first wood thrush of the year.");
   await addPhotos(page, backend.apiUrl, bundle, 5);
   await device.setState({ isStorageFull: true });
-  await clickButton("Save visit");
+  await pressButton(page, "Save visit");
   await page.getByText("without their location").scrollIntoViewIfNeeded();
   await capture("form-save-failed");
   await device.setState({ isStorageFull: false });
-  await clickButton("Back");
+  await pressButton(page, "Back");
   await capture("discard-prompt");
-  await clickButton("Keep editing");
+  await pressButton(page, "Keep editing");
   await saveVisit(page);
   await capture("detail");
-  await clickButton("Delete visit");
+  await pressButton(page, "Delete visit");
   await capture("delete-prompt");
-  await clickButton("Cancel");
-  await clickButton("View photo 2 of 5");
+  await pressButton(page, "Cancel");
+  await pressButton(page, "View photo 2 of 5");
   await capture("viewer");
 
   await app.open(`/visits/new?preserveId=${otherBundle.preserve.id}`);
@@ -83,4 +79,13 @@ test("visits", async ({ app, backend, capture, device, page }) => {
 
   await app.open("/visits/unknown");
   await capture("not-found");
+});
+
+test("unreadable storage", async ({ app, capture, page }) => {
+  await app.open("/visits");
+  await storeVisits(page, [{ id: "unreadable" }]);
+  await failStorageReads(page, "sassafras.visit.");
+  await app.restart();
+  await expect(page.getByText("Your visits could not load")).toBeVisible();
+  await capture("load-failed");
 });

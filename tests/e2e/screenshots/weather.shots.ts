@@ -1,8 +1,8 @@
 import { buildFixedSnapshot } from "@sassafras/fake-services/weatherFake";
 import type { WeatherSnapshot } from "@sassafras/shared/api";
 
+import { fetchBundle } from "../support/content";
 import { expect, test } from "../support/fixtures";
-import { fetchBundle } from "../support/visitSteps";
 
 const WEATHER_URL = /\/weather\?preserveId=/;
 const MORNING = new Date("2027-05-01T07:41:00-04:00");

@@ -7,6 +7,7 @@ import { expect, type Page, type TestInfo } from "@playwright/test";
 import { REPOSITORY_DIRECTORY } from "./previewExport";
 
 const SETTLE_TIMEOUT_MS = 4000;
+const MIN_TARGET_SIZE = 44;
 const LARGE_SCREEN = { width: 390, height: 844 };
 const SMALL_SCREEN = { width: 320, height: 568 };
 const CONTACT_SHEET_SIZE = { width: 1500, height: 900 };
@@ -61,6 +62,17 @@ async function findViolations(page: Page): Promise<string[]> {
   );
 }
 
+/** Describes each visible control that is narrower or lower than minSize. Runs in the page. */
+function findSmallTargets(minSize: number): string[] {
+  const selector =
+    "button, a, input, textarea, [role=button], [role=checkbox], [role=switch], [role=tab]";
+  return [...document.querySelectorAll(selector)].flatMap((control) => {
+    const { width, height } = control.getBoundingClientRect();
+    if (!control.checkVisibility() || Math.round(Math.min(width, height)) >= minSize) return [];
+    return `${control.ariaLabel ?? control.textContent}: ${width} x ${height}`;
+  });
+}
+
 async function writeContactSheet(page: Page, imagePaths: string[], filePath: string) {
   const images = await Promise.all(imagePaths.map((imagePath) => readFile(imagePath, "base64")));
   const sheet = await page.context().browser()!.newPage({ viewport: CONTACT_SHEET_SIZE });
@@ -77,7 +89,8 @@ async function writeContactSheet(page: Page, imagePaths: string[], filePath: str
 
 /**
  * Writes screenshots/AREA/NAME/VARIANT.png for each variant, and all of them side by side as
- * screenshots/AREA/NAME.png. An axe violation fails the test, which still runs to its end.
+ * screenshots/AREA/NAME.png. An axe violation or a small touch target fails the test, which
+ * still runs to its end.
  */
 export async function captureScreen(page: Page, testInfo: TestInfo, name: string): Promise<void> {
   const area = path.basename(testInfo.file).replace(/\..*/, "");
@@ -88,6 +101,8 @@ export async function captureScreen(page: Page, testInfo: TestInfo, name: string
     await page.setViewportSize(variant.size);
     await page.emulateMedia({ colorScheme: variant.colorScheme });
     await takeSettledScreenshot(page, getImagePath(variant));
+    const smallTargets = await page.evaluate(findSmallTargets, MIN_TARGET_SIZE);
+    expect.soft(smallTargets, `small targets on ${name}, ${variant.name}`).toEqual([]);
     if (variant.size === LARGE_SCREEN) {
       expect.soft(await findViolations(page), `axe on ${name}, ${variant.name}`).toEqual([]);
     }

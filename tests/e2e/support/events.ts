@@ -4,14 +4,11 @@ import type { Page } from "@playwright/test";
 import type { Session } from "@sassafras/shared/api";
 
 import { expect, type Backend } from "./fixtures";
+import { pressButton } from "./interactions";
 
 /** The server limits the codes for each address, so each test uses its own. */
 export function createEmail() {
   return `visitor-${randomUUID().slice(0, 8)}@example.org`;
-}
-
-export function pressButton(page: Page, name: string) {
-  return page.getByRole("button", { name, exact: true }).click();
 }
 
 /** Text on the top screen. The screens under it stay in the page. */

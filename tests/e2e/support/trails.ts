@@ -5,6 +5,7 @@ import CheapRuler from "cheap-ruler";
 
 import type { DeviceDriver } from "./DeviceDriver";
 import { expect } from "./fixtures";
+import { pressButton } from "./interactions";
 
 export const HERON_RUN_MAP = "/preserves/heron-run/trail-map";
 export const ruler = new CheapRuler(39.9, "meters");
@@ -12,20 +13,11 @@ export const ruler = new CheapRuler(39.9, "meters");
 const STEP_METERS = 40;
 const STEP_MS = 25_000;
 
-export function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole("button", { name, exact: true }).click();
-}
-
 /** Waits for the sheet before and after, since Playwright would scroll a moving sheet into view. */
 export async function expandSheet(page: Page): Promise<void> {
   await expect(page.getByRole("button", { name: "Show more" })).toBeInViewport();
   await pressButton(page, "Show more");
   await page.getByRole("button", { name: "Show less" }).hover();
-}
-
-export async function fetchBundle(apiUrl: string, preserveId: string): Promise<PreserveBundle> {
-  const response = await fetch(`${apiUrl}/feed/preserves/${preserveId}.json`);
-  return (await response.json()) as PreserveBundle;
 }
 
 /** The first line of the trail, in the direction that the publisher drew it. */

@@ -2,16 +2,7 @@ import { expect, type Page } from "@playwright/test";
 import type { PreserveBundle } from "@sassafras/shared/api";
 import type { Visit } from "@sassafras/shared/visits/visit";
 
-async function download(url: string): Promise<Response> {
-  const response = await fetch(url);
-  expect(response.status, url).toBe(200);
-  return response;
-}
-
-export async function fetchBundle(apiUrl: string, preserveId = "heron-run") {
-  const response = await download(`${apiUrl}/feed/preserves/${preserveId}.json`);
-  return (await response.json()) as PreserveBundle;
-}
+import { fetchResponse } from "./content";
 
 /** Picks photoCount of the bundle's own photos in the open visit form, and waits for their import. */
 export async function addPhotos(
@@ -23,7 +14,7 @@ export async function addPhotos(
   const { photoUrls } = bundle.preserve;
   const files = await Promise.all(
     Array.from({ length: photoCount }, async (_, index) => {
-      const response = await download(apiUrl + photoUrls[index % photoUrls.length]);
+      const response = await fetchResponse(apiUrl + photoUrls[index % photoUrls.length]);
       return {
         name: `${index}.jpg`,
         mimeType: "image/jpeg",

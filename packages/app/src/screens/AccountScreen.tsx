@@ -25,7 +25,7 @@ export function AccountScreen(): ReactElement {
           icon="leaf-outline"
           title={organizationName ? `About ${organizationName}` : "About"}
           subtitle="Mission, contact and credits"
-          onPress={() => router.push("/about")}
+          onPress={() => router.navigate("/about")}
         />
       </Section>
       {profile && <AccountActions />}

@@ -83,7 +83,7 @@ function NoEvents({ preserveName }: { preserveName: string | undefined }): React
       action={
         preserveName
           ? SEE_ALL_ACTION
-          : { label: "Browse preserves", onPress: () => router.push("/browse") }
+          : { label: "Browse preserves", onPress: () => router.navigate("/browse") }
       }
     />
   );
@@ -101,7 +101,7 @@ function NoSignUps(): ReactElement {
     <EmptyState
       icon="ticket-outline"
       title="Sign in to see your sign-ups."
-      action={{ label: "Sign in", onPress: () => router.push("/sign-in") }}
+      action={{ label: "Sign in", onPress: () => router.navigate("/sign-in") }}
     />
   );
 }

@@ -30,7 +30,8 @@ import { sizes, spacing } from "../theme";
 
 /** The height of the zip field and the row of chips, at the default text size. */
 const CONTROLS_HEIGHT = 112;
-const PIN_MARGIN = { top: 28, right: 28, bottom: 28, left: 28 };
+/** Keeps a whole pin, and not only its center, clear of the controls and the list. */
+const PIN_MARGIN = 28;
 const NEARBY_MARGIN_METERS = 2000;
 const USER_ZOOM = 10;
 
@@ -76,7 +77,12 @@ export function MapHomeScreen(): ReactElement {
       ({ bundle }) => bundle.preserve,
     );
     const bounds = padBounds(getBounds([nearbyOrigin, ...positions]), NEARBY_MARGIN_METERS);
-    mapRef.current?.fitBounds(bounds, PIN_MARGIN);
+    mapRef.current?.fitBounds(bounds, {
+      top: padding.top + PIN_MARGIN,
+      right: PIN_MARGIN,
+      bottom: padding.bottom + PIN_MARGIN,
+      left: PIN_MARGIN,
+    });
   });
   // Runs again once the panel is measured, so that it covers no pin.
   useEffect(() => {
@@ -115,7 +121,11 @@ export function MapHomeScreen(): ReactElement {
         onPan={Keyboard.dismiss}
       />
       <View style={[styles.controls, { top: insets.top + spacing.sm }]}>
-        <ZipField ref={zipFieldRef} isFloating onZipFound={(zip) => router.push(`/zip/${zip}`)} />
+        <ZipField
+          ref={zipFieldRef}
+          isFloating
+          onZipFound={(zip) => router.navigate(`/zip/${zip}`)}
+        />
         <Row shouldWrap style={styles.chips}>
           <Chip
             label="Near me"
@@ -127,7 +137,7 @@ export function MapHomeScreen(): ReactElement {
             label="Browse by name"
             icon="list"
             variant="floating"
-            onPress={() => router.push("/browse")}
+            onPress={() => router.navigate("/browse")}
           />
           <OfflinePill />
         </Row>

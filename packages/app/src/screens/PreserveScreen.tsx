@@ -55,7 +55,7 @@ export function PreserveScreen({ bundle }: { bundle: PreserveBundle }): ReactEle
               icon="create-outline"
               variant="tonal"
               isCompact
-              onPress={() => router.push({ pathname: "/visits/new", params: { preserveId } })}
+              onPress={() => router.navigate({ pathname: "/visits/new", params: { preserveId } })}
               style={styles.visitButton}
             />
           </Row>
@@ -75,13 +75,13 @@ export function PreserveScreen({ bundle }: { bundle: PreserveBundle }): ReactEle
             label="Directions"
             icon="navigate-outline"
             variant="outlined"
-            onPress={() => router.push(`/preserves/${preserveId}/directions`)}
+            onPress={() => router.navigate(`/preserves/${preserveId}/directions`)}
             style={mainButtonStyle}
           />
           <Button
             label="Trail map"
             icon="map-outline"
-            onPress={() => router.push(`/preserves/${preserveId}/trail-map`)}
+            onPress={() => router.navigate(`/preserves/${preserveId}/trail-map`)}
             style={mainButtonStyle}
           />
         </Row>

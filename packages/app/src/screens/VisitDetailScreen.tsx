@@ -88,7 +88,7 @@ function VisitContent({ visit }: { visit: Visit }): ReactElement {
         <ListRow
           icon="leaf-outline"
           title="About this preserve"
-          onPress={() => router.push(`/preserves/${visit.preserveId}`)}
+          onPress={() => router.navigate(`/preserves/${visit.preserveId}`)}
         />
       )}
     </>

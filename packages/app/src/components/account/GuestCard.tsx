@@ -19,7 +19,7 @@ export function GuestCard(): ReactElement {
           Sign in to save your seat at walks, talks and work days. Everything else works without an
           account.
         </Text>
-        <Button label="Sign in" onPress={() => router.push("/sign-in")} style={styles.button} />
+        <Button label="Sign in" onPress={() => router.navigate("/sign-in")} style={styles.button} />
       </View>
     </Card>
   );

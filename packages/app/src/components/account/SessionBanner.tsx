@@ -14,7 +14,7 @@ export function SessionBanner(): ReactElement | null {
       icon="lock-closed"
       title="Your session has ended."
       message="Sign in again to send and update your sign-ups."
-      action={{ label: "Sign in", onPress: () => router.push("/sign-in") }}
+      action={{ label: "Sign in", onPress: () => router.navigate("/sign-in") }}
     />
   );
 }

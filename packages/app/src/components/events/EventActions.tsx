@@ -26,7 +26,7 @@ export function getEventActions({ event, availability, registration }: EventStat
     actions.push({
       label: hasFailed ? "Try again" : signUpLabel,
       onPress: () =>
-        router.push({ pathname: "/events/[eventId]/sign-up", params: { eventId: event.id } }),
+        router.navigate({ pathname: "/events/[eventId]/sign-up", params: { eventId: event.id } }),
     });
   }
   return actions;

@@ -36,7 +36,9 @@ export function EventCard({ event, now, hasPreserveName = true }: EventCardProps
   return (
     <Card
       accessibilityLabel={spokenParts.filter(Boolean).join(", ")}
-      onPress={() => router.push({ pathname: "/events/[eventId]", params: { eventId: event.id } })}
+      onPress={() =>
+        router.navigate({ pathname: "/events/[eventId]", params: { eventId: event.id } })
+      }
       style={styles.card}
     >
       <DateTile instant={start} isMuted={!isTakingPlace(eventState.availability)} />

@@ -34,7 +34,7 @@ export function EventFacts({ eventState, preserve, now }: EventFactsProps): Reac
           icon="location-outline"
           title={preserve.name}
           subtitle={formatCounty(preserve)}
-          onPress={() => router.push(`/preserves/${preserve.id}`)}
+          onPress={() => router.navigate(`/preserves/${preserve.id}`)}
         />
       )}
       {isSignUpOpen(availability) && (
@@ -63,7 +63,7 @@ export function EventFacts({ eventState, preserve, now }: EventFactsProps): Reac
               icon="navigate-outline"
               variant="tonal"
               isCompact
-              onPress={() => router.push(`/preserves/${preserve.id}/directions`)}
+              onPress={() => router.navigate(`/preserves/${preserve.id}/directions`)}
               style={styles.button}
             />
           )}

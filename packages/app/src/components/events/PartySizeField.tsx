@@ -4,8 +4,7 @@ import { AccessibilityInfo } from "react-native";
 
 import { getAdapters } from "../../adapters/registry";
 import { createThemedStyles, radii, spacing } from "../../theme";
-import { IconButton, Row, Text } from "../ui";
-import { FormField } from "../visits/FormField";
+import { FormField, IconButton, Row, Text } from "../ui";
 
 interface PartySizeFieldProps {
   value: number;

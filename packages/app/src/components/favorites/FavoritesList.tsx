@@ -21,7 +21,7 @@ export function FavoritesList(): ReactElement {
         <EmptyState
           icon="star-outline"
           title="Star a preserve to keep it here."
-          action={{ label: "Browse preserves", onPress: () => router.push("/browse") }}
+          action={{ label: "Browse preserves", onPress: () => router.navigate("/browse") }}
         />
       }
     />

@@ -10,7 +10,7 @@ export function FeedFallback(): ReactElement {
   const [isRetrying, setIsRetrying] = useState(false);
   if (!hasFailed) return <SkeletonList />;
 
-  function retry(): void {
+  function retrySynchronization(): void {
     setIsRetrying(true);
     void synchronizeFeed().finally(() => setIsRetrying(false));
   }
@@ -21,7 +21,12 @@ export function FeedFallback(): ReactElement {
       tone="warning"
       title="Preserves could not load — Retry"
       message="Connect once, and the guide works without a signal from then on."
-      action={{ label: "Retry", icon: "refresh", isLoading: isRetrying, onPress: retry }}
+      action={{
+        label: "Retry",
+        icon: "refresh",
+        isLoading: isRetrying,
+        onPress: retrySynchronization,
+      }}
     />
   );
 }

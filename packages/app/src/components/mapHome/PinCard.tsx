@@ -33,7 +33,7 @@ export function PinCard({ preserve }: { preserve: Preserve }): ReactElement {
         <Button
           label="Details"
           isCompact
-          onPress={() => router.push(`/preserves/${preserve.id}`)}
+          onPress={() => router.navigate(`/preserves/${preserve.id}`)}
         />
       </View>
     </Card>

@@ -60,7 +60,7 @@ export function PackButton({ preserveId, style }: PackButtonProps): ReactElement
     <Touchable
       aria-label={detail ? `${label}, ${detail}` : label}
       onPress={() =>
-        isReady ? router.navigate("/saved?section=packs") : void requestPacks([entry])
+        isReady ? router.dismissTo("/saved?section=packs") : void requestPacks([entry])
       }
       style={[styles.button, isReady && styles.ready, style]}
     >

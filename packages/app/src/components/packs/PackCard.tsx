@@ -71,7 +71,10 @@ export function PackCard({ record, now }: { record: PackRecord; now: Date }): Re
   return (
     <Card style={styles.card}>
       <Row gap="xxs">
-        <Touchable onPress={() => router.push(`/preserves/${preserveId}`)} style={styles.summary}>
+        <Touchable
+          onPress={() => router.navigate(`/preserves/${preserveId}`)}
+          style={styles.summary}
+        >
           <PreservePhoto preserveId={preserveId} style={styles.photo} />
           <View style={styles.text}>
             <Text variant="rowTitle">{name}</Text>

@@ -15,7 +15,7 @@ import { FeedFallback } from "../feed/FeedFallback";
 import { Button, EmptyState, Row, Text } from "../ui";
 import { PackCard } from "./PackCard";
 
-function needsDownload(entry: FeedEntry, records: readonly PackRecord[]): boolean {
+function isDownloadNeeded(entry: FeedEntry, records: readonly PackRecord[]): boolean {
   const record = records.find(({ preserveId }) => preserveId === entry.id);
   return !record || ["stale", "failed"].includes(getPackState(record, entry.contentVersion));
 }
@@ -30,7 +30,7 @@ export function PackList(): ReactElement {
   const installedPacks = records.flatMap(({ installed }) => installed ?? []);
   const storedBytes =
     getTotalBytes(installedPacks.flatMap(({ parts }) => parts)) + (overview?.bytes ?? 0);
-  const missingEntries = entries?.filter((entry) => needsDownload(entry, records)) ?? [];
+  const missingEntries = entries?.filter((entry) => isDownloadNeeded(entry, records)) ?? [];
   const downloadAll = missingEntries.length > 0 && {
     label: `Download all (${formatBytes(getDownloadBytes(missingEntries))})`,
     onPress: () => void requestPacks(missingEntries),

@@ -36,7 +36,7 @@ export function PreserveHeadline({ bundle }: { bundle: PreserveBundle }): ReactE
         {preserve.name}
       </Text>
       <Row shouldWrap style={styles.status}>
-        <OpenStatusPill status={openStatus} />
+        <OpenStatusPill status={openStatus} isBesideDetail />
         <Text variant="caption" color="textMuted" style={styles.facts}>
           {facts.filter(Boolean).join(" · ")}
         </Text>

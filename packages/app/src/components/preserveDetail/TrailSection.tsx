@@ -31,7 +31,7 @@ export function TrailSection({ bundle }: { bundle: PreserveBundle }): ReactEleme
             }
             hasDivider={index < trails.length - 1}
             onPress={() =>
-              router.push({
+              router.navigate({
                 pathname: "/preserves/[preserveId]/trail-map",
                 params: { preserveId: preserve.id, trailId: trail.id },
               })

@@ -11,6 +11,17 @@ const TONES: Record<OpenStatusText["kind"], Tone> = {
   closedByNotice: "danger",
 };
 
-export function OpenStatusPill({ status }: { status: OpenStatusText | null }): ReactElement | null {
-  return status && <Pill label={status.label} tone={TONES[status.kind]} />;
+interface OpenStatusPillProps {
+  status: OpenStatusText | null;
+  /** True when status.detail follows the pill, which then does not repeat the opening time. */
+  isBesideDetail?: boolean;
+}
+
+export function OpenStatusPill({
+  status,
+  isBesideDetail = false,
+}: OpenStatusPillProps): ReactElement | null {
+  if (!status) return null;
+  const label = isBesideDetail && status.kind === "closed" ? "Closed" : status.label;
+  return <Pill label={label} tone={TONES[status.kind]} />;
 }

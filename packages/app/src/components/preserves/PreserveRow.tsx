@@ -6,6 +6,7 @@ import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useDistance } from "../../hooks/useDistance";
+import { useIsNarrowWindow } from "../../hooks/useIsNarrowWindow";
 import { useIsTextLarge } from "../../hooks/useIsTextLarge";
 import { useOpenStatus } from "../../hooks/useOpenStatus";
 import { spacing } from "../../theme";
@@ -37,13 +38,14 @@ export const PreserveRow = memo(function PreserveRow({
   const distance = useDistance(preserve, origin);
   const openStatus = useOpenStatus(preserve);
   const isTextLarge = useIsTextLarge();
+  const photoStyle = useIsNarrowWindow() ? styles.narrowPhoto : styles.photo;
   return (
     <Touchable
       testID="preserve-row"
-      onPress={() => router.push(`/preserves/${preserve.id}`)}
+      onPress={() => router.navigate(`/preserves/${preserve.id}`)}
       style={styles.row}
     >
-      {!isTextLarge && <PreservePhoto preserveId={preserve.id} style={styles.photo} />}
+      {!isTextLarge && <PreservePhoto preserveId={preserve.id} style={photoStyle} />}
       <View style={styles.text}>
         <Text variant="rowTitle">{preserve.name}</Text>
         <Row>
@@ -69,6 +71,7 @@ export const PreserveRow = memo(function PreserveRow({
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md, paddingVertical: spacing.sm },
   photo: { width: 88, height: 82 },
+  narrowPhoto: { width: 60, height: 68 },
   text: { flex: 1, gap: spacing.xxs },
   subtitle: { flex: 1 },
   pills: { marginTop: spacing.xs },

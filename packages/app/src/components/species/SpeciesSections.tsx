@@ -2,9 +2,10 @@ import type { Species } from "@sassafras/shared/api";
 import { isInSeason } from "@sassafras/shared/preserves/species";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { useCurrentTime } from "../../hooks/useCurrentTime";
+import { spacing } from "../../theme";
 import { ListRow, Pill, Row, Section } from "../ui";
 import { SPECIES_TYPES, SpeciesBadge } from "./SpeciesBadge";
 
@@ -23,6 +24,11 @@ export function SpeciesSections({ species }: { species: Species[] }): ReactEleme
       <SpeciesSection title="Wildlife" species={species.filter(({ type }) => type !== "plant")} />
     </>
   );
+}
+
+/** A plant's type is already the title of its section. */
+function describeSpecies({ type, season }: Species): string {
+  return [type !== "plant" && SPECIES_TYPES[type].label, season].filter(Boolean).join(" · ");
 }
 
 function SpeciesSection({
@@ -46,17 +52,17 @@ function SpeciesSection({
             key={item.id}
             leading={<SpeciesBadge type={item.type} size={38} />}
             title={item.commonName}
-            subtitle={[SPECIES_TYPES[item.type].label, item.season].filter(Boolean).join(" · ")}
+            subtitle={describeSpecies(item)}
             hasDivider={index < species.length - 1}
             onPress={() =>
-              router.push({
+              router.navigate({
                 pathname: "/preserves/[preserveId]/species/[speciesId]",
                 params: { preserveId: item.preserveId, speciesId: item.id },
               })
             }
           >
             {isInSeason(item, now) && (
-              <Row>
+              <Row style={styles.season}>
                 <InSeasonPill />
               </Row>
             )}
@@ -66,3 +72,5 @@ function SpeciesSection({
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ season: { marginVertical: spacing.xxs } });

@@ -12,10 +12,9 @@ import {
 } from "react";
 import { type GestureResponderEvent, Pressable, StyleSheet, View } from "react-native";
 
-import { createThemedStyles, radii, shadows, spacing } from "../../theme";
+import { createThemedStyles, radii, shadows, sizes, spacing } from "../../theme";
 
 const HANDLE_HEIGHT = 20;
-const HANDLE_HIT_SLOP = 12;
 const MAX_TAP_TRAVEL = 10;
 /** Shows the panel's title row. */
 const MINIMIZED_HEIGHT = HANDLE_HEIGHT + 44;
@@ -59,7 +58,6 @@ function SheetHandle(): ReactElement {
     <Pressable
       role="button"
       aria-label={isExpanded ? "Show less" : "Show more"}
-      hitSlop={HANDLE_HIT_SLOP}
       onPressIn={({ nativeEvent }) => (pressStartY.current = nativeEvent.pageY)}
       onPress={toggleUnlessDragged}
       style={styles.handle}
@@ -153,7 +151,15 @@ function SheetBackground(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  handle: { height: HANDLE_HEIGHT, alignItems: "center", justifyContent: "center" },
+  // A full touch target that adds only HANDLE_HEIGHT to the sheet.
+  handle: {
+    alignSelf: "center",
+    width: "50%",
+    height: sizes.touchTarget,
+    marginVertical: (HANDLE_HEIGHT - sizes.touchTarget) / 2,
+    alignItems: "center",
+    justifyContent: "center",
+  },
   summary: { paddingBottom: spacing.xs },
 });
 

@@ -75,7 +75,7 @@ function describePosition(
     message: `You are ${formatMiles(getDistanceMeters(position.fix, preserve))} from ${preserve.name}.`,
     action: {
       label: "Directions",
-      onPress: () => router.push(`/preserves/${preserve.id}/directions`),
+      onPress: () => router.navigate(`/preserves/${preserve.id}/directions`),
     },
   };
 }

@@ -1,6 +1,7 @@
 import { getDistanceMeters, type LatLng } from "@sassafras/shared/geo/distance";
 import { STATE_NAMES } from "@sassafras/shared/preserves/species";
 import { findNearestOpenTrail } from "@sassafras/shared/trails/nearestTrail";
+import { ON_TRAIL_METERS } from "@sassafras/shared/trails/offTrail";
 import { findNearestLot } from "@sassafras/shared/trails/parking";
 import { toPosition } from "@sassafras/shared/trails/position";
 import type { TrackedPosition } from "@sassafras/shared/trails/tracking";
@@ -14,8 +15,6 @@ import { useStaleFixAge } from "../../hooks/useStaleFixAge";
 import { openLink } from "../../services/links";
 import { spacing } from "../../theme";
 import { Banner, Button, Card, ModalSheet, SectionLabel, Text } from "../ui";
-
-const ON_TRAIL_METERS = 25;
 
 interface WhereAmIProps {
   model: TrailModel;

@@ -23,6 +23,7 @@ const MIN_CONTRAST_WITHOUT_OUTLINE = 1.5;
 /** A trail's lettered color marker. It is decorative: the trail's name is always beside it. */
 export function Blaze({ blaze, colorHex, size = 24, isMarker = false }: BlazeProps): ReactElement {
   const isPale = getContrastRatio(colorHex, fixedColors.white) < MIN_CONTRAST_WITHOUT_OUTLINE;
+  const fontSize = size * (blaze.length > 1 ? 0.42 : 0.5);
   return (
     <View
       aria-hidden
@@ -35,7 +36,7 @@ export function Blaze({ blaze, colorHex, size = 24, isMarker = false }: BlazePro
     >
       <Text
         allowFontScaling={false}
-        style={[styles.letter, { fontSize: size / 2, color: getReadableTextColor(colorHex) }]}
+        style={[styles.letter, { fontSize, color: getReadableTextColor(colorHex) }]}
       >
         {blaze}
       </Text>

@@ -30,7 +30,7 @@ export function EmptyState({
       <View style={[styles.circle, { backgroundColor: colors[`${tone}Tint`] }]}>
         <Icon name={icon} size={44} color={tone} />
       </View>
-      <Text role="heading" variant="name" isCentered style={styles.text}>
+      <Text role="heading" variant="name" isCentered style={styles.title}>
         {title}
       </Text>
       {message ? (
@@ -60,6 +60,8 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
   },
+  // Narrower than the message, so that a title of two lines does not end on one word.
+  title: { maxWidth: 244 },
   text: { maxWidth: 300 },
-  action: { minWidth: 176, maxWidth: "100%", marginTop: spacing.md },
+  action: { minWidth: 208, maxWidth: "100%", marginTop: spacing.md },
 });

@@ -1,6 +1,6 @@
 import { getAbsoluteUrl } from "@sassafras/shared/api";
 import { Image } from "expo-image";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import Svg, { Circle, Path } from "react-native-svg";
 
@@ -39,6 +39,12 @@ export function PreservePhoto({
     ),
   );
   const alt = isThumbnail ? undefined : photo?.alt;
+  const uri = part
+    ? getAdapters().fileSystem.getUri(getPartPath(part))
+    : url && getAbsoluteUrl(url);
+  // A failed load is tried again when the source or the connection changes.
+  const [failedAttemptKey, setFailedAttemptKey] = useState<string>();
+  const attemptKey = `${uri} ${isOnline}`;
 
   return (
     <View
@@ -49,13 +55,11 @@ export function PreservePhoto({
       style={[styles.frame, isThumbnail && styles.thumbnail, style]}
     >
       <LandscapePlaceholder />
-      {url ? (
+      {uri && attemptKey !== failedAttemptKey ? (
         <Image
-          // A load that failed offline is tried again on reconnect.
-          key={part ? "pack" : String(isOnline)}
-          source={{
-            uri: part ? getAdapters().fileSystem.getUri(getPartPath(part)) : getAbsoluteUrl(url),
-          }}
+          source={{ uri }}
+          onLoad={() => setFailedAttemptKey(undefined)}
+          onError={() => setFailedAttemptKey(attemptKey)}
           accessibilityLabel=""
           contentFit="cover"
           recyclingKey={url}

@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type Ref } from "react";
-import { TextInput, View, type TextInputProps } from "react-native";
+import { TextInput, type TextInputProps } from "react-native";
 
 import {
   createThemedStyles,
@@ -10,14 +10,11 @@ import {
   typography,
   useTheme,
 } from "../../theme";
-import { FieldError } from "./FieldError";
-import { Row } from "./Row";
-import { Text } from "./Text";
+import { FormField } from "./FormField";
 
 interface TextFieldProps extends TextInputProps {
   ref?: Ref<TextInput>;
   label: string;
-  /** Shown opposite the label, such as "Optional" or a character count. */
   hint?: string;
   error?: string;
 }
@@ -35,17 +32,7 @@ export function TextField({
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <View style={styles.field}>
-      <Row shouldWrap style={styles.labels}>
-        <Text variant="label" color="textSecondary">
-          {label}
-        </Text>
-        {hint ? (
-          <Text variant="caption" color="textMuted">
-            {hint}
-          </Text>
-        ) : null}
-      </Row>
+    <FormField label={label} hint={hint} error={error}>
       <TextInput
         aria-label={label}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
@@ -68,14 +55,11 @@ export function TextField({
         ]}
         {...props}
       />
-      <FieldError message={error} />
-    </View>
+    </FormField>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  field: { gap: 6 },
-  labels: { justifyContent: "space-between" },
   input: {
     ...typography.input,
     minHeight: sizes.button,

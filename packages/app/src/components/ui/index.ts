@@ -7,6 +7,7 @@ export * from "./Card";
 export * from "./Chip";
 export * from "./EmptyState";
 export * from "./FieldError";
+export * from "./FormField";
 export * from "./Icon";
 export * from "./IconButton";
 export * from "./ListRow";

@@ -31,7 +31,7 @@ export function PhotoTile({
     <View style={[styles.tile, { height }]}>
       <Touchable
         aria-label={`View photo ${position}`}
-        onPress={() => router.push(`/visits/${visit.id}/photos?index=${index}`)}
+        onPress={() => router.navigate(`/visits/${visit.id}/photos?index=${index}`)}
         style={StyleSheet.absoluteFill}
       >
         <VisitPhoto photo={photo} size="thumbnail" />

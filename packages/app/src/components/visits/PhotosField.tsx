@@ -4,8 +4,7 @@ import { ActivityIndicator, View } from "react-native";
 
 import type { PhotoImport } from "../../hooks/usePhotoImport";
 import { createThemedStyles, radii, spacing, useTheme } from "../../theme";
-import { Button, Row, Text } from "../ui";
-import { FormField } from "./FormField";
+import { Button, FormField, Row, Text } from "../ui";
 import { PhotoCornerButton } from "./PhotoCornerButton";
 import { VisitPhoto } from "./VisitPhoto";
 

@@ -4,8 +4,8 @@ import { View } from "react-native";
 
 import { useBundles } from "../../stores/feedStore";
 import { createThemedStyles, radii, sizes, spacing } from "../../theme";
-import { Icon, ListRow, ModalSheet, Text, Touchable } from "../ui";
-import { FormField } from "./FormField";
+import { formatCounty } from "../preserves/preserveText";
+import { FormField, Icon, ListRow, ModalSheet, PreservePhoto, Text, Touchable } from "../ui";
 
 interface PreserveFieldProps {
   preserveId: string;
@@ -56,6 +56,8 @@ export function PreserveField({
             <ListRow
               key={preserve.id}
               title={preserve.name}
+              subtitle={formatCounty(preserve)}
+              leading={<PreservePhoto preserveId={preserve.id} style={styles.photo} />}
               trailing={
                 preserve.id === preserveId ? <Icon name="checkmark" color="primary" /> : null
               }
@@ -88,4 +90,5 @@ const useStyles = createThemedStyles((colors) => ({
   locked: { borderColor: colors.surfaceMuted, backgroundColor: colors.surfaceMuted },
   invalid: { borderColor: colors.danger },
   value: { flex: 1 },
+  photo: { width: sizes.touchTarget, height: sizes.touchTarget },
 }));

@@ -24,7 +24,7 @@ export const VisitCard = memo(function VisitCard({ visit, today }: VisitCardProp
   const walkedMeters = getWalkedMeters(visit);
   const date = formatVisitDate(visit.date, today);
   const subtitle = walkedMeters > 0 ? `${date} · ${formatMiles(walkedMeters)}` : date;
-  const openVisit = (): void => router.push(`/visits/${visit.id}`);
+  const openVisit = (): void => router.navigate(`/visits/${visit.id}`);
 
   return (
     <Card style={styles.card}>

@@ -62,7 +62,7 @@ export function UnloggedWalks({
           heading="Walk in progress"
           action={{
             label: "Open map",
-            onPress: () => router.push(`/preserves/${activeWalk.preserveId}/trail-map`),
+            onPress: () => router.navigate(`/preserves/${activeWalk.preserveId}/trail-map`),
           }}
         />
       )}

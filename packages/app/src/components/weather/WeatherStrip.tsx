@@ -26,7 +26,7 @@ export function WeatherStrip({ preserveId }: { preserveId: string }): ReactEleme
 
 function PreserveWeatherStrip({ preserve }: { preserve: Preserve }): ReactElement {
   const weather = useWeather(preserve);
-  const openWeather = (): void => router.push(`/preserves/${preserve.id}/weather`);
+  const openWeather = (): void => router.navigate(`/preserves/${preserve.id}/weather`);
   if (weather.status === "available") return <Summary weather={weather} onPress={openWeather} />;
 
   if (weather.status === "loading") {
@@ -64,13 +64,18 @@ function Summary({
   const sky = getSkyAppearance(snapshot.condition, isNight);
   const temperature = snapshot.tempC === null ? "" : formatTemperature(snapshot.tempC);
   const headline = `${temperature} ${toSentenceCase(snapshot.condition)}`.trim() || "Forecast";
-  const details = [
-    formatPrecipitation(snapshot),
-    formatWind(snapshot),
-    gear[0] && GEAR_APPEARANCE[gear[0]].advice,
-  ].filter(Boolean);
+  const measurements = [formatPrecipitation(snapshot), formatWind(snapshot)].filter(Boolean);
+  const advice = gear[0] && GEAR_APPEARANCE[gear[0]].advice;
+  const details = [measurements.join(" · "), advice].filter(Boolean);
   const alertNames = activeAlerts.map((alert) => alert.event);
-  const label = ["Weather", headline, ...details, ...alertNames, weather.asOfLabel].filter(Boolean);
+  const label = [
+    "Weather",
+    headline,
+    ...measurements,
+    advice,
+    ...alertNames,
+    weather.asOfLabel,
+  ].filter(Boolean);
 
   return (
     <Card accessibilityLabel={label.join(", ")} onPress={onPress} style={styles.card}>
@@ -78,7 +83,7 @@ function Summary({
       <View style={styles.text}>
         <Text variant="rowTitle">{headline}</Text>
         <Text variant="caption" color="textMuted">
-          {details.join(" · ")}
+          {details.join("\n")}
         </Text>
         {(activeAlerts.length > 0 || weather.asOfLabel !== null) && (
           <Row gap="xs" shouldWrap style={styles.pills}>

@@ -29,7 +29,7 @@ export function ZipField({
   const [text, setText] = useState(initialText);
   const [error, setError] = useState(() => (initialText ? getZipError(initialText) : null));
 
-  function submit(): void {
+  function submitZip(): void {
     const zipError = getZipError(text);
     setError(zipError);
     if (zipError) return;
@@ -38,7 +38,12 @@ export function ZipField({
   }
 
   const searchButton = (
-    <IconButton icon="arrow-forward" color="primary" accessibilityLabel="Search" onPress={submit} />
+    <IconButton
+      icon="arrow-forward"
+      color="primary"
+      accessibilityLabel="Search"
+      onPress={submitZip}
+    />
   );
   return (
     <View style={styles.container}>
@@ -54,7 +59,7 @@ export function ZipField({
           setText(newText);
           setError(null);
         }}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitZip}
         trailing={text === "" ? null : searchButton}
       />
       {error ? <Banner tone="danger" message={error} isAlert /> : null}

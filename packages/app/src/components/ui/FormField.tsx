@@ -1,16 +1,19 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { FieldError, Row, Text } from "../ui";
+import { FieldError } from "./FieldError";
+import { Row } from "./Row";
+import { Text } from "./Text";
 
 interface FormFieldProps {
   label: string;
+  /** Shown opposite the label, such as "Optional" or a character count. */
   hint?: string;
   error?: string;
   children: ReactNode;
 }
 
-/** A label, hint and error around a control that is not a text input. */
+/** The label, hint and error around a form's control. */
 export function FormField({ label, hint, error, children }: FormFieldProps): ReactElement {
   return (
     <View style={styles.field}>
