@@ -6,9 +6,16 @@ function setConnectionType(connectionType: ConnectionType): void {
   useNetworkStore.setState({ connectionType });
 }
 
-/** Keeps the network store current. */
+/** Keeps the network store current. Never rejects. */
 export async function startNetworkMonitor(): Promise<Unsubscribe> {
   const { network } = getAdapters();
-  setConnectionType(await network.getConnectionType());
-  return network.subscribe(setConnectionType);
+  let hasChanged = false;
+  const unsubscribe = network.subscribe((connectionType) => {
+    hasChanged = true;
+    setConnectionType(connectionType);
+  });
+  // An unknown connection counts as cellular: requests are attempted, and downloads ask first.
+  const initialType = await network.getConnectionType().catch(() => "cellular" as const);
+  if (!hasChanged) setConnectionType(initialType);
+  return unsubscribe;
 }

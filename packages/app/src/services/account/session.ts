@@ -90,7 +90,10 @@ export function synchronizeAccount(): Promise<void> {
   return accountLoop.run();
 }
 
-export async function startAccount(): Promise<Unsubscribe> {
+export async function loadAccount(): Promise<void> {
   useAccountStore.setState(await readStoredAccount());
+}
+
+export function startAccountSynchronization(): Unsubscribe {
   return accountLoop.start();
 }

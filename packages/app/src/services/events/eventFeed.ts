@@ -64,8 +64,12 @@ export function setSeatsLeft(eventId: string, seatsLeft: number): void {
   useEventStore.setState({ list: { data: { events }, etag: null } });
 }
 
-export async function startEventFeed(): Promise<Unsubscribe> {
+export async function loadEvents(): Promise<void> {
   const content = await storedEvents.read();
   if (content) useEventStore.setState(content);
+}
+
+/** The registrations must be loaded first, because they decide which unlisted events are kept. */
+export function startEventFeed(): Unsubscribe {
   return eventLoop.start();
 }

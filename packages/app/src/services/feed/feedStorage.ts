@@ -63,14 +63,15 @@ function getBundleFileName({ preserve }: PreserveBundle): string {
   return `${preserve.id}.${preserve.contentVersion}.json`;
 }
 
-/** Null when the file is missing or damaged. */
+/** Null when the file is missing, unreadable or damaged. */
 export async function readBundleFile(
   path: string,
   schema: z.ZodType<PreserveBundle> = zPreserveBundle,
 ): Promise<PreserveBundle | null> {
-  const { fileSystem } = getAdapters();
-  if (!(await fileSystem.exists(path))) return null;
-  return parseJson(await fileSystem.readText(path), schema);
+  const text = await getAdapters()
+    .fileSystem.readText(path)
+    .catch(() => null);
+  return text === null ? null : parseJson(text, schema);
 }
 
 /** Leaves out and removes any damaged bundle, which the next synchronization fetches again. */
@@ -83,7 +84,7 @@ export async function readStoredFeed(): Promise<StoredFeed | null> {
     bundleFileNames.map(async (fileName) => {
       const path = `${BUNDLE_DIRECTORY}/${fileName}`;
       const bundle = await readBundleFile(path, storedBundleSchema);
-      if (!bundle) await getAdapters().fileSystem.remove(path);
+      if (!bundle) await Promise.allSettled([getAdapters().fileSystem.remove(path)]);
       return bundle;
     }),
   );
@@ -93,7 +94,8 @@ export async function readStoredFeed(): Promise<StoredFeed | null> {
 export async function writeStoredFeed(feed: StoredFeed): Promise<void> {
   const { fileSystem } = getAdapters();
   const { index, organization, notices, noticesCheckedAt, bundles } = feed;
-  const recordedFileNames = new Set((await feedRecord.read())?.bundleFileNames);
+  const previousRecord = await feedRecord.read().catch(() => null);
+  const recordedFileNames = new Set(previousRecord?.bundleFileNames);
   const existingFileNames = new Set(await fileSystem.listDirectory(BUNDLE_DIRECTORY));
 
   for (const bundle of bundles) {

@@ -111,7 +111,8 @@ async function synchronizeOnce(): Promise<void> {
   ]);
   const failure = results.find((result) => result.status === "rejected");
   useFeedStore.setState({ hasSynchronizationFailed: failure !== undefined });
-  await writeStoredFeed(useFeedStore.getState());
+  // Without an index, the write would erase a stored feed that this launch failed to read.
+  if (useFeedStore.getState().index) await writeStoredFeed(useFeedStore.getState());
   if (failure) throw failure.reason;
 }
 
@@ -122,9 +123,11 @@ export function synchronizeFeed(): Promise<void> {
   return feedLoop.run();
 }
 
-/** Loads the stored feed, then keeps it current without waiting for any request. */
-export async function startFeed(): Promise<Unsubscribe> {
+export async function loadFeed(): Promise<void> {
   const storedFeed = await readStoredFeed();
   if (storedFeed) useFeedStore.setState(storedFeed);
+}
+
+export function startFeedSynchronization(): Unsubscribe {
   return feedLoop.start();
 }
