@@ -216,3 +216,20 @@ test("the Account tab shows the email, and signs out after confirmation", async 
   expect(await screen.findByRole("button", { name: "Sign in" })).toBeTruthy();
   await act(synchronizeAll);
 });
+
+test("two presses of Sign up before the next render send one registration", async () => {
+  const phone = await createSignedInPhone();
+  await openScreen(phone, FORM_PATH);
+  await typeText("Your name", "Test Visitor");
+  const button = screen.getByRole("button", { name: "Sign up" });
+  const writeSpy = jest.spyOn(phone.adapters.keyValueStorage, "setItem");
+
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+  await act(synchronizeAll);
+
+  const keys = writeSpy.mock.calls.map(([key]) => key);
+  expect(new Set(keys.filter((key) => key.startsWith("sassafras.registration."))).size).toBe(1);
+});

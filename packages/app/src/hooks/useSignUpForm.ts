@@ -66,6 +66,8 @@ export function useSignUpForm(event: Event, profile: UserProfile): SignUpFormSta
   // While submitting, the seat count may already include this party.
   const seatError = isSubmitting ? undefined : getSeatError(partySize, event.seatsLeft);
   const isClosedRef = useRef(false);
+  // isSubmitting changes only at the next render, which a second press can precede.
+  const isSendingRef = useRef(false);
 
   const hasTypedText = Boolean(dirtyFields.displayName || dirtyFields.phone || dirtyFields.notes);
   useLeaveGuard({
@@ -89,6 +91,8 @@ export function useSignUpForm(event: Event, profile: UserProfile): SignUpFormSta
   }
 
   async function sendFields(fields: SignUpFields, joinWaitlist: boolean): Promise<void> {
+    if (isSendingRef.current) return;
+    isSendingRef.current = true;
     const signUp = { ...fields, userId: profile.id, eventId: event.id, joinWaitlist };
     let record: RegistrationRecord | undefined;
     try {
@@ -96,12 +100,14 @@ export function useSignUpForm(event: Event, profile: UserProfile): SignUpFormSta
     } catch {
       showError("Your sign-up could not be saved. Free up some space, then try again.");
       return;
+    } finally {
+      isSendingRef.current = false;
     }
     if (record?.refusalMessage) showError(record.refusalMessage);
     else closeForm(record);
   }
 
-  function submit(joinWaitlist: boolean): void {
+  function submitForm(joinWaitlist: boolean): void {
     // It may be the toast of an earlier failure.
     hideToast();
     if (seatError && !joinWaitlist) showError(getSeatAdvice(event));
@@ -111,5 +117,5 @@ export function useSignUpForm(event: Event, profile: UserProfile): SignUpFormSta
   const isInvalid = isSubmitted && Boolean(errors.displayName ?? errors.phone ?? errors.notes);
   const submitError =
     errors.root?.message ?? (isInvalid ? "Check the field marked above." : undefined);
-  return { form, seatError, submitError, submit };
+  return { form, seatError, submitError, submit: submitForm };
 }
