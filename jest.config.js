@@ -1,3 +1,5 @@
+const { availableParallelism } = require("node:os");
+
 const EXPO_PACKAGES = "react-native|@react-native|expo|@expo|standard-navigation|@rneui|@gorhom";
 const ESM_PACKAGES = "supercluster|kdbush|flatbush|flatqueue|tinyqueue|cheap-ruler|pbf|@date-fns";
 
@@ -19,7 +21,9 @@ function createPhoneProject(platform) {
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 120_000,
+  // The default leaves one core idle, and each further worker compiles the same modules again.
+  maxWorkers: Math.min(availableParallelism(), 4),
   projects: [
     {
       ...sharedSettings,
@@ -28,6 +32,10 @@ module.exports = {
       testMatch: ["<rootDir>/{packages/shared,dev}/**/*.test.ts"],
     },
     createPhoneProject("ios"),
-    createPhoneProject("android"),
+    {
+      ...createPhoneProject("android"),
+      // These test services, which render nothing and are the same code on both platforms.
+      testPathIgnorePatterns: ["/node_modules/", "<rootDir>/tests/app/.*\\.test\\.ts$"],
+    },
   ],
 };

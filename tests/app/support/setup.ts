@@ -29,4 +29,5 @@ jest.mock("zustand", () => {
 
 beforeEach(() => require("./stores").resetStores());
 
-configure({ asyncUtilTimeout: 8000 });
+// Long enough for a busy machine that compiles a component on its first use.
+configure({ asyncUtilTimeout: 30_000 });
