@@ -12,7 +12,8 @@ const PLATFORMS = ["ios", "android"] as const;
 const APP_DIRECTORY = path.resolve("packages/app");
 const EXPORT_DIRECTORY = path.join(APP_DIRECTORY, "dist");
 /** Source map paths start at the repository root. The packages are those that only dev/ uses. */
-const DEVELOPMENT_SOURCE_PATTERN = /^\/(dev|tests)\/|\/node_modules\/(ol|react-native-web)\//;
+const DEVELOPMENT_SOURCE_PATTERN =
+  /^\/(dev|tests|packages\/.*\/testing)\/|\/node_modules\/(ol|react-native-web)\//;
 const ENTRY_SOURCE = "/packages/app/index.tsx";
 
 interface ExportMetadata {
