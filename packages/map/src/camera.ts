@@ -1,8 +1,9 @@
+import { RADIANS_PER_DEGREE } from "@sassafras/shared/geo/distance";
+
 import type { Bounds, EdgeInsets, LatLng, Viewport } from "./types";
 
 const TILE_SIZE_POINTS = 256;
 const EARTH_CIRCUMFERENCE_METERS = 40_075_017;
-const RADIANS_PER_DEGREE = Math.PI / 180;
 /** Limits the zoom for bounds that are a single point. */
 const MAX_FIT_ZOOM = 18;
 

@@ -1,17 +1,9 @@
+import type { Bounds } from "@sassafras/shared/geo/bounds";
+import type { LatLng } from "@sassafras/shared/geo/distance";
 import type { ReactElement, Ref } from "react";
 import type { StyleProp, ViewStyle } from "react-native";
 
-export interface LatLng {
-  lat: number;
-  lng: number;
-}
-
-export interface Bounds {
-  south: number;
-  west: number;
-  north: number;
-  east: number;
-}
+export type { Bounds, LatLng };
 
 export interface EdgeInsets {
   top: number;

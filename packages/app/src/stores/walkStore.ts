@@ -2,8 +2,6 @@ import type { TrackRecorderState } from "@sassafras/shared/trails/track";
 import type { Walk, WalkProgress } from "@sassafras/shared/trails/walk";
 import { create } from "zustand";
 
-export type { Walk };
-
 export interface ActiveWalk extends WalkProgress {
   recorder: TrackRecorderState;
 }

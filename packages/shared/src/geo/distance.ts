@@ -4,7 +4,7 @@ export interface LatLng {
 }
 
 const EARTH_RADIUS_METERS = 6_371_008.8;
-const RADIANS_PER_DEGREE = Math.PI / 180;
+export const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** The haversine distance between two positions. */
 export function getDistanceMeters(from: LatLng, to: LatLng): number {

@@ -1,6 +1,7 @@
 import { getEasternDate } from "@sassafras/shared/time/easternTime";
 import { formatGpx } from "@sassafras/shared/trails/gpx";
 import type { TrackPoint } from "@sassafras/shared/trails/track";
+import type { Walk } from "@sassafras/shared/trails/walk";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -8,7 +9,7 @@ import { getAdapters } from "../../adapters/registry";
 import { type TrackState, useTrack } from "../../hooks/useTrack";
 import { showToast } from "../../services/prompts";
 import { useBundle } from "../../stores/feedStore";
-import { useWalk, type Walk } from "../../stores/walkStore";
+import { useWalk } from "../../stores/walkStore";
 import { spacing } from "../../theme";
 import { Button, Card, Text } from "../ui";
 import { TrackMap } from "./TrackMap";
