@@ -1,4 +1,4 @@
-import { getDistance, type Point, project, smoothStep } from "./geometry";
+import { getDistance, type Point, projectPosition, smoothStep } from "./geometry";
 import type { Landscape } from "./landscape";
 import { createNoise } from "./random";
 import type { Site } from "./sites";
@@ -15,8 +15,8 @@ const TILE_CORNERS = [
 ];
 // A little more than the width of a tile at zoom 12, plus the radius of a preserve.
 const TERRAIN_RANGE_METERS = 9500;
-const WILMINGTON = project([-75.55, 39.74]);
-const TRENTON = project([-74.76, 40.22]);
+const WILMINGTON = projectPosition([-75.55, 39.74]);
+const TRENTON = projectPosition([-74.76, 40.22]);
 
 const getHillNoise = createNoise("hills");
 
@@ -50,7 +50,7 @@ export function createElevationFiles(landscape: Landscape): ElevationFile[] {
     const content = Buffer.alloc(SAMPLES_PER_SIDE * SAMPLES_PER_SIDE * 2);
     for (let row = 0; row < SAMPLES_PER_SIDE; row++) {
       const latitude = south + 1 - row / (SAMPLES_PER_SIDE - 1);
-      const [, y] = project([west, latitude]);
+      const [, y] = projectPosition([west, latitude]);
       const centers = landscape.sites
         .map(({ extent }) => extent.center)
         .filter((center) => Math.abs(center[1] - y) < TERRAIN_RANGE_METERS);
@@ -58,7 +58,7 @@ export function createElevationFiles(landscape: Landscape): ElevationFile[] {
         ({ hill }) => Math.abs(hill.center[1] - y) < hill.radius,
       );
       for (let column = 0; column < SAMPLES_PER_SIDE; column++) {
-        const point = project([west + column / (SAMPLES_PER_SIDE - 1), latitude]);
+        const point = projectPosition([west + column / (SAMPLES_PER_SIDE - 1), latitude]);
         if (!centers.some((center) => Math.abs(center[0] - point[0]) < TERRAIN_RANGE_METERS))
           continue;
         const meters = Math.round(getElevation(landscape, hillSites, point));

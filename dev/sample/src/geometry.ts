@@ -11,7 +11,7 @@ export const REGION_BOUNDS = { west: -76.05, south: 38.85, east: -74, north: 40.
 const METERS_PER_DEGREE_LATITUDE = 111_030;
 const METERS_PER_DEGREE_LONGITUDE = 85_500;
 
-export function project([longitude, latitude]: Position): Point {
+export function projectPosition([longitude, latitude]: Position): Point {
   return [
     (longitude - REGION_BOUNDS.west) * METERS_PER_DEGREE_LONGITUDE,
     (latitude - REGION_BOUNDS.south) * METERS_PER_DEGREE_LATITUDE,
@@ -19,14 +19,17 @@ export function project([longitude, latitude]: Position): Point {
 }
 
 /** Returns the position of a point, rounded to 6 decimal places. */
-export function unproject([x, y]: Point): Position {
+export function unprojectPoint([x, y]: Point): Position {
   return [
     Math.round((REGION_BOUNDS.west + x / METERS_PER_DEGREE_LONGITUDE) * 1e6) / 1e6,
     Math.round((REGION_BOUNDS.south + y / METERS_PER_DEGREE_LATITUDE) * 1e6) / 1e6,
   ];
 }
 
-export const [REGION_WIDTH, REGION_HEIGHT] = project([REGION_BOUNDS.east, REGION_BOUNDS.north]);
+export const [REGION_WIDTH, REGION_HEIGHT] = projectPosition([
+  REGION_BOUNDS.east,
+  REGION_BOUNDS.north,
+]);
 
 export function isInRegion([x, y]: Point): boolean {
   return x >= 0 && y >= 0 && x <= REGION_WIDTH && y <= REGION_HEIGHT;

@@ -41,12 +41,12 @@ export function createHousing(
   );
   const context = { landscape, random: createRandom("housing"), obstacles };
 
-  const streets = nearbyRoads.flatMap((road) => branchStreets(context, road, 620));
-  const courts = streets.flatMap((street) => branchStreets(context, street, 300));
+  const streets = nearbyRoads.flatMap((road) => generateSideStreets(context, road, 620));
+  const courts = streets.flatMap((street) => generateSideStreets(context, street, 300));
   const houses = [
-    ...[...streets, ...courts].flatMap((street) => placeHouses(context, street, () => 0.9)),
+    ...[...streets, ...courts].flatMap((street) => generateHouses(context, street, () => 0.9)),
     ...nearbyRoads.flatMap((road) =>
-      placeHouses(context, road, (point) => (isSettled(point) ? 0.6 : 0.04)),
+      generateHouses(context, road, (point) => (isSettled(point) ? 0.6 : 0.04)),
     ),
   ];
 
@@ -85,7 +85,7 @@ function isVacant({ landscape, obstacles }: Context, point: Point, clearance: nu
 }
 
 /** Returns dead-end streets that leave road, each ending before it reaches an obstacle. */
-function branchStreets(context: Context, road: Point[], maxLength: number): Point[][] {
+function generateSideStreets(context: Context, road: Point[], maxLength: number): Point[][] {
   const { random, obstacles } = context;
   return road.flatMap((start, index) => {
     if (!isSettled(start) || random() > 0.25) return [];
@@ -105,7 +105,7 @@ function branchStreets(context: Context, road: Point[], maxLength: number): Poin
 }
 
 /** Returns the outlines of houses on both sides of road. */
-function placeHouses(
+function generateHouses(
   context: Context,
   road: Point[],
   getProbability: (point: Point) => number,

@@ -6,7 +6,7 @@ import {
   closeRing,
   getDistance,
   type Point,
-  project,
+  projectPosition,
   REGION_HEIGHT,
   REGION_WIDTH,
   smoothStep,
@@ -40,7 +40,7 @@ type CoverInputs = {
 const BLOCK_SIZE_METERS = { min: 2000, max: 16_000 };
 const CELLS_PER_SIDE = 72;
 const EDGE_FADE_METERS = 14_000;
-const PINE_BARRENS: Circle = { center: project([-74.58, 39.72]), radius: 55_000 };
+const PINE_BARRENS: Circle = { center: projectPosition([-74.58, 39.72]), radius: 55_000 };
 
 const getWoodNoise = createNoise("woods");
 const getEdgeNoise = createNoise("edges");

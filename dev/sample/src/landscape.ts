@@ -3,7 +3,7 @@ import {
   isInRegion,
   type Point,
   type Position,
-  project,
+  projectPosition,
   resampleLine,
   smoothStep,
 } from "./geometry";
@@ -11,7 +11,7 @@ import { Raster } from "./raster";
 import { createSite, type Site } from "./sites";
 import type { Sources } from "./sources";
 import { loadTowns, type Town } from "./towns";
-import { growTributaries, traceRivers, traceSiteStreams, type Waterway } from "./waterways";
+import { generateTributaries, traceRivers, traceSiteStreams, type Waterway } from "./waterways";
 
 /** What roads, land cover and elevation are all derived from, so that they agree. */
 export type Landscape = {
@@ -30,7 +30,7 @@ const WIDE_RIVER_METERS = 120;
 
 export function createLandscape(sources: Sources, sea: Position[][][]): Landscape {
   const towns = loadTowns();
-  const seaRings = sea.flat().map((ring) => ring.map(project));
+  const seaRings = sea.flat().map((ring) => ring.map(projectPosition));
   const seaMask = new Raster(100);
   seaMask.fillRings(seaRings);
   const isSea = (point: Point): boolean => seaMask.getValue(point) > 0.5;
@@ -40,7 +40,7 @@ export function createLandscape(sources: Sources, sea: Position[][][]): Landscap
   const mainWaterPoints = [...coastPoints, ...rivers.flatMap(({ line }) => line)];
   const sites = sources.preserves.map((preserve) => createSite(preserve, mainWaterPoints));
   const siteStreams = sites.flatMap((site) => traceSiteStreams(site, mainWaterPoints));
-  const tributaries = growTributaries(
+  const tributaries = generateTributaries(
     [...mainWaterPoints, ...siteStreams.flatMap(({ line }) => line)],
     sites,
     isSea,

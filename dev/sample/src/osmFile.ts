@@ -2,7 +2,7 @@ import { deflateSync } from "node:zlib";
 
 import { PbfWriter } from "pbf";
 
-import { getElement, type Point, REGION_BOUNDS, unproject } from "./geometry";
+import { getElement, type Point, REGION_BOUNDS, unprojectPoint } from "./geometry";
 
 export type Tags = Record<string, string>;
 /** Features that contain the same Point object share a node. An area's first ring is its exterior. */
@@ -79,7 +79,7 @@ function writeHeader(header: PbfWriter): void {
 }
 
 function writeDenseNodes(group: PbfWriter, nodes: OsmNode[], getStringId: GetStringId): void {
-  const positions = nodes.map((node) => unproject(node.point));
+  const positions = nodes.map((node) => unprojectPoint(node.point));
   const encodeAxis = (axis: 0 | 1): number[] =>
     encodeDeltas(positions.map((position) => Math.round(position[axis] * UNITS_PER_DEGREE)));
   writeMessage(group, 2, (dense) => {

@@ -1,7 +1,7 @@
 import type { Feature, FeatureCollection } from "geojson";
 import { stringify } from "yaml";
 
-import { type Point, unproject } from "./geometry";
+import { type Point, unprojectPoint } from "./geometry";
 import type { Site } from "./sites";
 import { getEntry } from "./sources";
 
@@ -25,7 +25,7 @@ export function createPreserveFiles(site: Site): Record<string, string> {
       {
         type: "Feature",
         properties: {},
-        geometry: { type: "Polygon", coordinates: [site.boundary.map(unproject)] },
+        geometry: { type: "Polygon", coordinates: [site.boundary.map(unprojectPoint)] },
       },
     ]),
     [document.trailsFile]: stringifyFeatures([
@@ -36,7 +36,7 @@ export function createPreserveFiles(site: Site): Record<string, string> {
 }
 
 function toCoordinates(point: Point): { lat: number; lng: number } {
-  const [lng, lat] = unproject(point);
+  const [lng, lat] = unprojectPoint(point);
   return { lat, lng };
 }
 
@@ -44,7 +44,7 @@ function createLineFeature(name: string, line: Point[]): Feature {
   return {
     type: "Feature",
     properties: { name },
-    geometry: { type: "LineString", coordinates: line.map(unproject) },
+    geometry: { type: "LineString", coordinates: line.map(unprojectPoint) },
   };
 }
 

@@ -60,7 +60,7 @@ function addSiteRoads({ network }: Context, { roadWaypoints, parking, source }: 
 
 function addHighway(context: Context, { name, ref, through }: NumberedRoadSource): void {
   const waypoints = through.map((waypoint) => resolveWaypoint(waypoint, context.landscape.towns));
-  const junctions = placeJunctions(context.network, waypoints, 500);
+  const junctions = generateJunctions(context.network, waypoints, 500);
   context.network.addRoad(
     junctions,
     { highway: "primary", name, ref, maxspeed: "50 mph" },
@@ -97,7 +97,7 @@ function addCountyRoads(context: Context): void {
             maxspeed: "45 mph",
           }
         : { highway: "tertiary", name, maxspeed: "40 mph" };
-    const junctions = placeJunctions(network, chain, 650);
+    const junctions = generateJunctions(network, chain, 650);
     network.addRoad(junctions, tags, getRoadStyle(landscape, junctions));
   }
 }
@@ -128,7 +128,7 @@ function addLocalRoads(context: Context): void {
 }
 
 /** Returns junctions along a curve through waypoints, reusing those of the roads that it meets. */
-function placeJunctions(network: RoadNetwork, waypoints: Point[], amplitude: number): Point[] {
+function generateJunctions(network: RoadNetwork, waypoints: Point[], amplitude: number): Point[] {
   return traceCurve(waypoints, {
     spacing: JUNCTION_SPACING_METERS,
     amplitude,

@@ -8,7 +8,7 @@ import {
   getPairs,
   interpolatePoint,
   isInRegion,
-  project,
+  projectPosition,
   type Position,
   REGION_BOUNDS,
 } from "./geometry";
@@ -41,14 +41,14 @@ export function loadSea(): Position[][][] {
       [west, north],
     ],
   ]);
-  return clipped.map((rings) => rings.map((ring) => cutCorners(cutCorners(ring))));
+  return clipped.map((rings) => rings.map((ring) => smoothRingCorners(smoothRingCorners(ring))));
 }
 
 /** Applies Chaikin's algorithm in the region, since the source's 100 m detail is jagged at zoom 13. */
-function cutCorners(ring: Position[]): Position[] {
+function smoothRingCorners(ring: Position[]): Position[] {
   return closeRing(
     getPairs(ring).flatMap(([from, to]) => {
-      if (!isInRegion(project(from)) && !isInRegion(project(to))) return [from];
+      if (!isInRegion(projectPosition(from)) && !isInRegion(projectPosition(to))) return [from];
       const fraction = Math.min(0.25, MAX_CORNER_DEGREES / getDistance(from, to));
       return [interpolatePoint(from, to, fraction), interpolatePoint(to, from, fraction)];
     }),

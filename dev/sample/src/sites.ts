@@ -12,7 +12,7 @@ import {
   getPairs,
   movePoint,
   type Point,
-  project,
+  projectPosition,
 } from "./geometry";
 import { createNoise } from "./random";
 import { getEntry, type Layout, type PreserveSource } from "./sources";
@@ -103,7 +103,7 @@ function createTransform(
   const metersPerUnit = Math.sqrt(
     (site.acres * SQUARE_METERS_PER_ACRE) / Math.abs(polygonArea(boundary)),
   );
-  const center = project([site.center[1], site.center[0]]);
+  const center = projectPosition([site.center[1], site.center[0]]);
   const rotation =
     getAngle(center, findNearestPoint(waterPoints, center)) -
     getAngle(centroid, distortPoint(getElement(layout.creek, -1)));

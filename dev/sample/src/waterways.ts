@@ -50,7 +50,7 @@ export function traceSiteStreams(site: Site, waterPoints: Point[]): Waterway[] {
 }
 
 /** Grows a drainage network: each pass joins sources to water that already exists. */
-export function growTributaries(
+export function generateTributaries(
   waterPoints: Point[],
   sites: Site[],
   isSea: (point: Point) => boolean,

@@ -13,7 +13,7 @@ export function useFocusedInputScroll(): ScrollViewProps & { ref?: RefObject<Scr
   const viewportRef = useRef({ offset: 0, height: 0 });
   if (Platform.OS !== "ios") return {};
 
-  function revealFocusedInput(): void {
+  function scrollToFocusedInput(): void {
     const scrollView = scrollViewRef.current?.getNativeScrollRef();
     const input = TextInput.State.currentlyFocusedInput();
     if (!scrollView || !input) return;
@@ -32,8 +32,8 @@ export function useFocusedInputScroll(): ScrollViewProps & { ref?: RefObject<Scr
     },
     onLayout: ({ nativeEvent }) => {
       viewportRef.current.height = nativeEvent.layout.height;
-      revealFocusedInput();
+      scrollToFocusedInput();
     },
-    onContentSizeChange: revealFocusedInput,
+    onContentSizeChange: scrollToFocusedInput,
   };
 }

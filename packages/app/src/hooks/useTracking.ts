@@ -8,7 +8,7 @@ import { useEffect, useRef, useState } from "react";
 
 import { getAdapters } from "../adapters/registry";
 import type { LocationFix } from "../adapters/types";
-import { rememberArrival } from "../services/parking";
+import { recordArrival } from "../services/parking";
 import { interruptWalk, recordWalkFix } from "../services/walkRecorder";
 import { useLocationStore } from "../stores/locationStore";
 import { useIsScreenActive } from "./useIsScreenActive";
@@ -34,7 +34,7 @@ export function useTracking(model: TrailModel): TrackingState {
       setTracking(next);
 
       if (next.position && next.position !== previous.position) {
-        rememberArrival(model.bundle.preserve.id, next.position);
+        recordArrival(model.bundle.preserve.id, next.position);
         void recordWalkFix(model, next.position.fix);
       }
       if (next.offTrail.isOffTrail && !previous.offTrail.isOffTrail) {

@@ -68,20 +68,20 @@ function openConnection(listener: LiveListener, reconnect: () => void): Connecti
 export function startLiveSocket(listener: LiveListener): Unsubscribe {
   let connection: Connection | null = null;
 
-  function disconnect(): void {
+  function closeConnection(): void {
     connection?.close();
     connection = null;
   }
 
   // A socket can outlive its network without closing. The loop opens a new one after each change.
   const unsubscribeFromNetwork = useNetworkStore.subscribe((state, previousState) => {
-    if (state.connectionType !== previousState.connectionType) disconnect();
+    if (state.connectionType !== previousState.connectionType) closeConnection();
   });
   const appStateSubscription = AppState.addEventListener("change", (appState) => {
-    if (appState === "background") disconnect();
+    if (appState === "background") closeConnection();
   });
   const loop = startRetryLoop(async () => {
-    disconnect();
+    closeConnection();
     if (!isOnline() || AppState.currentState === "background") return;
     connection = openConnection(listener, () => void loop.run());
     await connection.opening;
@@ -91,6 +91,6 @@ export function startLiveSocket(listener: LiveListener): Unsubscribe {
     loop.stop();
     unsubscribeFromNetwork();
     appStateSubscription.remove();
-    disconnect();
+    closeConnection();
   };
 }

@@ -37,7 +37,7 @@ export function chooseParking(preserveId: string, { lat, lng }: LatLng): void {
 }
 
 /** Chooses the parking from the day's first position at the preserve. */
-export function rememberArrival(preserveId: string, position: TrackedPosition): void {
+export function recordArrival(preserveId: string, position: TrackedPosition): void {
   const choice = useParkingStore.getState().choicesByPreserveId[preserveId];
   if (position.metersOutside > ARRIVAL_MARGIN_METERS || isChoiceCurrent(choice, new Date())) return;
   chooseParking(preserveId, position.fix);

@@ -32,12 +32,12 @@ export function startRetryLoop(task: () => Promise<void>): RetryLoop {
       retryDelayMs = FIRST_RETRY_DELAY_MS;
     } catch {
       if (isStopped || !isOnline()) return;
-      retryTimer = setTimeout(run, retryDelayMs);
+      retryTimer = setTimeout(queueRun, retryDelayMs);
       retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
     }
   }
 
-  function run(): Promise<void> {
+  function queueRun(): Promise<void> {
     if (!isRunQueued) {
       isRunQueued = true;
       lastRun = lastRun.then(runTask);
@@ -45,21 +45,21 @@ export function startRetryLoop(task: () => Promise<void>): RetryLoop {
     return lastRun;
   }
 
-  function restart(): void {
+  function restartBackoff(): void {
     retryDelayMs = FIRST_RETRY_DELAY_MS;
-    void run();
+    void queueRun();
   }
 
   const unsubscribeFromNetwork = useNetworkStore.subscribe((state, previousState) => {
-    if (state.connectionType !== previousState.connectionType && isOnline()) restart();
+    if (state.connectionType !== previousState.connectionType && isOnline()) restartBackoff();
   });
   const appStateSubscription = AppState.addEventListener("change", (appState) => {
-    if (appState === "active") restart();
+    if (appState === "active") restartBackoff();
   });
-  void run();
+  void queueRun();
 
   return {
-    run,
+    run: queueRun,
     stop: () => {
       isStopped = true;
       clearTimeout(retryTimer);

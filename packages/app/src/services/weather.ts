@@ -2,7 +2,7 @@ import { getWeather, toApiError, zWeatherSnapshot } from "@sassafras/shared/api"
 import { getCacheState } from "@sassafras/shared/weather/cacheState";
 
 import type { Unsubscribe } from "../adapters/types";
-import { putSnapshot, setFailure, useWeatherStore } from "../stores/weatherStore";
+import { storeSnapshot, setWeatherFailure, useWeatherStore } from "../stores/weatherStore";
 import { startRetryLoop } from "./retryLoop";
 import { defineCollection } from "./storage";
 
@@ -10,20 +10,23 @@ const snapshotRecords = defineCollection("weather", 1, zWeatherSnapshot);
 
 export async function loadWeather(): Promise<void> {
   const { records } = await snapshotRecords.readAll();
-  records.forEach(putSnapshot);
+  records.forEach(storeSnapshot);
 }
 
 /** Never rejects: it writes the snapshot or the failure to the store. */
 export async function refreshWeather(preserveId: string): Promise<void> {
   try {
     const { data: snapshot } = await getWeather({ query: { preserveId } });
-    putSnapshot(snapshot);
+    storeSnapshot(snapshot);
     const isExpired = getCacheState(snapshot.fetchedAt, new Date()) === "expired";
-    setFailure(preserveId, isExpired ? "providerDown" : null);
+    setWeatherFailure(preserveId, isExpired ? "providerDown" : null);
     // When the disk is full, the snapshot is still shown from memory.
     await Promise.allSettled([snapshotRecords.write(preserveId, snapshot)]);
   } catch (error) {
-    setFailure(preserveId, toApiError(error).kind === "server" ? "providerDown" : "unreachable");
+    setWeatherFailure(
+      preserveId,
+      toApiError(error).kind === "server" ? "providerDown" : "unreachable",
+    );
   }
 }
 

@@ -16,7 +16,7 @@ export const useWeatherStore = create<WeatherState>(() => ({
 }));
 
 /** Keeps the newer of snapshot and the stored one, since replies can arrive out of order. */
-export function putSnapshot(snapshot: WeatherSnapshot): void {
+export function storeSnapshot(snapshot: WeatherSnapshot): void {
   useWeatherStore.setState(({ snapshotsByPreserveId }) => {
     const stored = snapshotsByPreserveId[snapshot.preserveId];
     if (stored && Date.parse(stored.fetchedAt) > Date.parse(snapshot.fetchedAt)) return {};
@@ -24,7 +24,7 @@ export function putSnapshot(snapshot: WeatherSnapshot): void {
   });
 }
 
-export function setFailure(preserveId: string, failure: WeatherFailure | null): void {
+export function setWeatherFailure(preserveId: string, failure: WeatherFailure | null): void {
   useWeatherStore.setState(({ failuresByPreserveId }) => ({
     failuresByPreserveId: { ...failuresByPreserveId, [preserveId]: failure },
   }));
