@@ -25,6 +25,14 @@ module.exports = defineConfig([
   {
     files: ["packages/**"],
     rules: {
+      "no-restricted-properties": [
+        "error",
+        {
+          object: "router",
+          property: "push",
+          message: "Use router.navigate: a double tap would push the screen twice.",
+        },
+      ],
       "no-restricted-imports": [
         "error",
         {

@@ -21,7 +21,7 @@ async function finishActiveWalk(walk: StartedWalk): Promise<void> {
 }
 
 export function openVisitForm({ preserveId, id }: StartedWalk): void {
-  router.push({ pathname: "/visits/new", params: { preserveId, walkId: id } });
+  router.navigate({ pathname: "/visits/new", params: { preserveId, walkId: id } });
 }
 
 /** Resolves to true when recording has started. */
