@@ -1,7 +1,7 @@
 import { fetchBundle } from "../support/content";
 import { expect, test } from "../support/fixtures";
 import { pressButton, swipeLeft } from "../support/interactions";
-import { addPhotos, saveVisit } from "../support/visitSteps";
+import { addPhotos, saveVisit, selectPreserve } from "../support/visitSteps";
 
 test.use({ hasTouch: true });
 
@@ -15,7 +15,8 @@ test("a swipe turns a preserve's carousel to its next photo", async ({ app, back
 });
 
 test("a swipe turns the viewer to a visit's next photo", async ({ app, backend, page }) => {
-  await app.open("/visits/new?preserveId=heron-run");
+  await app.open("/visits/new");
+  await selectPreserve(page, "Heron Run Preserve");
   await addPhotos(page, backend.apiUrl, await fetchBundle(backend.apiUrl), 2);
   await saveVisit(page);
   await pressButton(page, "View photo 1 of 2");
