@@ -1,7 +1,7 @@
+import type { Walk } from "@sassafras/shared/trails/walk";
 import { formatDuration, formatMiles } from "@sassafras/shared/units/format";
 import type { ReactElement } from "react";
 
-import type { Walk } from "../../stores/walkStore";
 import { Icon, Pill, Row, Text } from "../ui";
 
 export function WalkSummaryRow({ walk }: { walk: Walk }): ReactElement {
