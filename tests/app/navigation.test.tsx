@@ -50,3 +50,20 @@ test("an unknown link offers the list of preserves", async () => {
 
   expect(screen.getByText("Oak Hill")).toBeOnTheScreen();
 });
+
+test("an unexpected error shows the recovery screen, and Try again returns to the app", async () => {
+  const phone = await createPhone({ bundles: [createBundle("Oak Hill")] });
+  const { mapView } = phone.adapters;
+  phone.adapters.mapView = () => {
+    throw new Error("mapView failed to render");
+  };
+  const consoleError = jest.spyOn(console, "error").mockImplementation(() => {});
+  await openApp(phone, "/");
+  consoleError.mockRestore();
+  expect(screen.getByText("Something went wrong.")).toBeOnTheScreen();
+
+  phone.adapters.mapView = mapView;
+  await pressButton("Try again");
+
+  expect(screen.getByLabelText("Search by zip code")).toBeOnTheScreen();
+});

@@ -21,6 +21,17 @@ describe("trails", () => {
     expect(screen.getByText("197 ft")).toBeOnTheScreen();
   });
 
+  test.each<[string, Offset, string]>([
+    ["beside a point of interest", [520, 800], "North Lot"],
+    ["on a trail near a point of interest", [400, 760], "Ridge Trail"],
+  ])("a tap %s selects it", async (_name, offset, expectedHeading) => {
+    const phone = await openTrailMap();
+
+    act(() => getMapProps(phone).onPress!(createFix(...offset)));
+
+    expect(screen.getByRole("heading", { name: expectedHeading })).toBeOnTheScreen();
+  });
+
   test("a closed trail is dashed on the map and marked in the legend", async () => {
     const phone = await openTrailMap({ notices: [createNotice()] });
     expect(getTrailLines(phone, "ridge").map((line) => "dashPattern" in line)).toEqual([

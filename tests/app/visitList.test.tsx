@@ -67,3 +67,17 @@ test("a visit is deleted only after confirmation", async () => {
 
   expect(await screen.findByText("No visits yet — log your first walk.")).toBeOnTheScreen();
 });
+
+test("a log that cannot be read says so, and Retry loads it", async () => {
+  const phone = await createVisitPhone();
+  await storeVisit("visit");
+  const getAllKeys = jest.spyOn(phone.adapters.keyValueStorage, "getAllKeys");
+  getAllKeys.mockRejectedValue(new Error("storage is locked"));
+  await openApp(phone, "/visits");
+  expect(screen.getByText("Your visits could not load")).toBeOnTheScreen();
+
+  getAllKeys.mockRestore();
+  await pressButton("Retry");
+
+  expect(await screen.findByText("Oak Hill")).toBeOnTheScreen();
+});

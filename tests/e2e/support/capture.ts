@@ -67,6 +67,8 @@ function findSmallTargets(minSize: number): string[] {
   const selector =
     "button, a, input, textarea, [role=button], [role=checkbox], [role=switch], [role=tab]";
   return [...document.querySelectorAll(selector)].flatMap((control) => {
+    // The trail map itself gives each of its markers a full target.
+    if (control.closest('[aria-label^="Trail map of"] .map-marker')) return [];
     const { width, height } = control.getBoundingClientRect();
     if (!control.checkVisibility() || Math.round(Math.min(width, height)) >= minSize) return [];
     return `${control.ariaLabel ?? control.textContent}: ${width} x ${height}`;

@@ -4,10 +4,12 @@ import {
   getMetersPerPoint,
   type LatLng,
   type MapHandle,
+  type MapMarker,
   type MapPolygon,
   type Viewport,
 } from "@sassafras/map";
 import { getPolygons, toLatLng } from "@sassafras/shared/geo/bounds";
+import { getDistanceMeters } from "@sassafras/shared/geo/distance";
 import { OUTSIDE_PRESERVE_METERS } from "@sassafras/shared/trails/boundary";
 import { findTrailIdsNear } from "@sassafras/shared/trails/network";
 import { toPosition } from "@sassafras/shared/trails/position";
@@ -36,6 +38,9 @@ export const TRAIL_MAP_ZOOM_RANGE = { minZoom: 12, maxZoom: 19 };
 export const ZOOM_BEFORE_LAYOUT = 15;
 /** Lanes and markers are laid out again only when the zoom changes by this much. */
 const LAYOUT_ZOOM_STEP = 0.5;
+const TOUCH_RADIUS = sizes.touchTarget / 2;
+/** A press within this many points of a trail is on its line. */
+const TRAIL_HIT_RADIUS = 6;
 
 interface TrailMapCanvasProps {
   mapRef: Ref<MapHandle>;
@@ -104,9 +109,19 @@ export function TrailMapCanvas({ mapRef, ...props }: TrailMapCanvasProps): React
     onSelect,
   });
 
-  function selectTrailsAt(point: LatLng): void {
-    const radiusMeters = (sizes.touchTarget / 2) * getMetersPerPoint(point.lat, zoom);
-    onSelect(selectTrails(findTrailIdsNear(model.network, toPosition(point), radiusMeters)));
+  /** A symbol is smaller than a touch target, so a press beside it that hits no trail selects it. */
+  function selectAt(point: LatLng): void {
+    const scale = getMetersPerPoint(point.lat, zoom);
+    const findTrailIds = (radius: number): string[] =>
+      findTrailIdsNear(model.network, toPosition(point), radius * scale);
+    const getDistance = ({ position: markerPosition }: MapMarker): number =>
+      getDistanceMeters(markerPosition, point) / scale;
+    const [nearestMarker] = markers
+      .filter((marker) => getDistance(marker) <= TOUCH_RADIUS)
+      .sort((first, second) => getDistance(first) - getDistance(second));
+
+    if (nearestMarker && findTrailIds(TRAIL_HIT_RADIUS).length === 0) nearestMarker.onPress?.();
+    else onSelect(selectTrails(findTrailIds(TOUCH_RADIUS)));
   }
 
   return (
@@ -129,7 +144,7 @@ export function TrailMapCanvas({ mapRef, ...props }: TrailMapCanvasProps): React
           label: position.metersOutside > OUTSIDE_PRESERVE_METERS ? "Outside preserve" : undefined,
         }
       }
-      onPress={selectTrailsAt}
+      onPress={selectAt}
       onPan={props.onPan}
       onViewportChange={setViewport}
       style={StyleSheet.absoluteFill}
