@@ -1,7 +1,7 @@
 const { availableParallelism } = require("node:os");
 
 const EXPO_PACKAGES = "react-native|@react-native|expo|@expo|standard-navigation|@rneui|@gorhom";
-const ESM_PACKAGES = "supercluster|kdbush|flatbush|flatqueue|tinyqueue|cheap-ruler|pbf|@date-fns";
+const ESM_PACKAGES = "supercluster|kdbush|flatbush|flatqueue|tinyqueue|cheap-ruler|pbf";
 
 const sharedSettings = {
   transformIgnorePatterns: [`/node_modules/(?!(${EXPO_PACKAGES}|${ESM_PACKAGES}))`],

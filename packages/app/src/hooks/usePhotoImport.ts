@@ -58,7 +58,7 @@ export function usePhotoImport(options: PhotoImportOptions): PhotoImport {
     }
     if (failureCount > 0) {
       setError(
-        `${formatCount(failureCount, "photo")} could not be added. Check that your phone has free space.`,
+        `${formatCount(failureCount, "photo")} could not be added. The file may be damaged, or this phone may be full.`,
       );
     } else if (images.length > remainingCount) {
       setError(`There was room for only ${formatCount(remainingCount, "more photo")}.`);
