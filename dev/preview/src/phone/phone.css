@@ -27,7 +27,7 @@
 /* Black over a light background and white over a dark one, with no gray over a photo. */
 .status-bar > div,
 .home-indicator {
-  backdrop-filter: blur(40px) grayscale(1) brightness(0.9) contrast(1000) invert(1);
+  backdrop-filter: grayscale(1) brightness(0.9) contrast(1000) invert(1);
 }
 
 .status-bar,
