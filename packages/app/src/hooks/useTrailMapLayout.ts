@@ -15,7 +15,6 @@ export interface TrailMapLayout {
   /** The edges of the map that the header and the sheet cover. */
   mapPadding: EdgeInsets;
   sheet: {
-    bottomInset: number;
     safeBottom: number;
     maxRestingHeight: number;
     maxHeight: number;
@@ -34,22 +33,19 @@ export function useTrailMapLayout(isOverview: boolean, hasActionBar: boolean): T
   const [actionBarHeight, setActionBarHeight] = useState(sizes.button + insets.bottom);
   const [restingHeight, setRestingHeight] = useState(0);
 
-  const bottomInset = hasActionBar ? actionBarHeight : 0;
-  const coveredHeight = restingHeight + bottomInset;
   const top = Math.min(headerHeight, window.height * MAX_HEADER_RATIO);
   const mapPadding = useMemo(
-    () => ({ top, right: 0, bottom: coveredHeight, left: 0 }),
-    [top, coveredHeight],
+    () => ({ top, right: 0, bottom: restingHeight, left: 0 }),
+    [top, restingHeight],
   );
   const maxCoveredHeight = window.height * MAX_COVERED_RATIO[isOverview ? "overview" : "detail"];
 
   return {
     mapPadding,
     sheet: {
-      bottomInset,
-      safeBottom: hasActionBar ? 0 : insets.bottom,
-      maxRestingHeight: Math.round(maxCoveredHeight - bottomInset),
-      maxHeight: window.height - toolbarHeight - spacing.sm - bottomInset,
+      safeBottom: hasActionBar ? actionBarHeight : insets.bottom,
+      maxRestingHeight: Math.round(maxCoveredHeight),
+      maxHeight: window.height - toolbarHeight - spacing.sm,
       onRestingHeightChange: setRestingHeight,
     },
     setHeaderHeight,

@@ -72,9 +72,10 @@ interface MapSheetProps {
   children: ReactNode;
   /** A change returns the sheet to rest, with its content scrolled to the top. */
   panelKey: string;
-  /** The height of the bar under the sheet. */
-  bottomInset: number;
-  /** Padding under the content, when the sheet reaches the home indicator. */
+  /**
+   * The height at the foot that the action bar or the home indicator covers. It is padding rather
+   * than BottomSheet's bottomInset, whose change races with new snap points and strands the sheet.
+   */
   safeBottom: number;
   maxRestingHeight: number;
   maxHeight: number;
@@ -124,7 +125,6 @@ export function MapSheet(props: MapSheetProps): ReactElement {
         snapPoints={snapPoints}
         enableDynamicSizing={false}
         animateOnMount={false}
-        bottomInset={props.bottomInset}
         handleComponent={SheetHandle}
         backgroundComponent={SheetBackground}
         // The default groups the whole sheet into one element for screen readers.
