@@ -35,7 +35,7 @@ function addFitMargins({ top, bottom }: EdgeInsets): EdgeInsets {
   };
 }
 
-/** Keeps the camera on its target as the user moves and as the sheet changes height. */
+/** Keeps the camera on its target as the user moves and as the header or sheet changes height. */
 export function useTrailMapCamera(
   initialBounds: Bounds,
   padding: EdgeInsets,
@@ -56,7 +56,7 @@ export function useTrailMapCamera(
     if (bounds) mapRef.current?.fitBounds(bounds, addFitMargins(padding));
   });
   const routeTree = target.kind === "route" ? walkBack?.tree : undefined;
-  useEffect(() => fitTarget(), [target, routeTree, padding.bottom]);
+  useEffect(() => fitTarget(), [target, routeTree, padding.top, padding.bottom]);
 
   const pointPosition = target.kind === "point" ? target.position : undefined;
   const center = target.kind === "user" ? userPosition : pointPosition;
