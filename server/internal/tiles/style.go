@@ -11,7 +11,7 @@ import (
 
 // StyleVersion must increase with every change to the rendered pixels. It is part of the cache key
 // of preserve tiles.
-const StyleVersion = 2
+const StyleVersion = 3
 
 // maxStyledZoom is the zoom above which the style no longer changes.
 const maxStyledZoom = 17

@@ -1,7 +1,6 @@
 package labels
 
 import (
-	_ "embed" // for the font files
 	"fmt"
 
 	"github.com/paulmach/orb"
@@ -11,19 +10,11 @@ import (
 	"golang.org/x/image/math/fixed"
 )
 
-// Inter is licensed under the SIL Open Font License: see fonts/OFL.txt.
-var (
-	//go:embed fonts/Inter-Medium.ttf
-	uprightFontFile []byte
-	//go:embed fonts/Inter-MediumItalic.ttf
-	italicFontFile []byte
-)
-
 const (
 	// loadSize is the size in pixels at which outlines are read, before they are scaled to 1 em.
 	loadSize = 256
-	// capHeight is the height of Inter's capital letters in em.
-	capHeight = 0.727
+	// capHeight is the height of the font's capital letters in em.
+	capHeight = 0.711
 	// curveStepCount and outlineTolerance (in em) keep flattened curves within 0.15 px at label sizes.
 	curveStepCount   = 4
 	outlineTolerance = 0.006

@@ -3,6 +3,8 @@ package labels
 import (
 	"math"
 
+	"eliasnaur.com/font/roboto/robotomedium"
+	"eliasnaur.com/font/roboto/robotomediumitalic"
 	"github.com/paulmach/orb"
 )
 
@@ -29,11 +31,11 @@ type Layout struct {
 
 // NewLayout returns an empty layout. It omits each label whose bound isDrawable rejects.
 func NewLayout(isDrawable func(orb.Bound) bool) (*Layout, error) {
-	upright, err := newTypeface(uprightFontFile)
+	upright, err := newTypeface(robotomedium.TTF)
 	if err != nil {
 		return nil, err
 	}
-	italic, err := newTypeface(italicFontFile)
+	italic, err := newTypeface(robotomediumitalic.TTF)
 	if err != nil {
 		return nil, err
 	}
