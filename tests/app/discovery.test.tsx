@@ -244,10 +244,15 @@ describe("Preserve detail", () => {
   });
 });
 
-test("Species detail spells out the rank and lists the other preserves", async () => {
+test("Species detail spells out the rank", async () => {
   await openAt("/preserves/oak-hill/species/oak-hill-species-0");
 
   expect(screen.getByText("S2: imperiled in Pennsylvania")).toBeOnTheScreen();
+});
+
+test("Species detail lists the other preserves", async () => {
+  await openAt("/preserves/oak-hill/species/oak-hill-species-0");
+
   expect(within(screen.getByTestId("preserve-row")).getByText("Ash Creek")).toBeOnTheScreen();
 });
 

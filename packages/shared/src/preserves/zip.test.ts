@@ -4,8 +4,12 @@ test.each(["1234", "123456", "1234a", "19101-1234", "19 101", ""])("%j is not a 
   expect(parseZip(input)).toBeNull();
 });
 
-test("surrounding spaces are ignored and a leading zero is kept", () => {
-  expect(parseZip(" 08332 ")).toBe("08332");
+test("surrounding spaces are ignored", () => {
+  expect(parseZip(" 19101 ")).toBe("19101");
+});
+
+test("a leading zero is kept", () => {
+  expect(parseZip("08332")).toBe("08332");
 });
 
 test("a zip is matched only at the start of a line", () => {
